@@ -25,7 +25,7 @@ const styles = {
   inset: '#icon {scale: calc(2 / 3)}',
   mascotOnly: `
     #icon svg > :not(g) {display: none}
-    #icon {scale: 1.5; translate: -1% 0}`,
+    #icon {scale: 1.45; translate: -4% 0}`,
   silhouette: `
     #icon {filter: url(#silhouette); background: black}
     #icon :is(rect, circle, [fill='#ffc2cc']) {display: none}
