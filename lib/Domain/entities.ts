@@ -37,6 +37,11 @@ export interface TemplateStep {
   estimate: Estimate | null;
 }
 
+/** The part of a step that the step list editors change. */
+export interface StepOutline extends TemplateStep {
+  id: string;
+}
+
 export interface Template {
   id: string;
   name: string;
@@ -50,8 +55,7 @@ export interface FinishedPage {
   date: CalendarDate;
 }
 
-export interface Step extends TemplateStep, DateRange {
-  id: string;
+export interface Step extends StepOutline, DateRange {
   progress: number;
   doneAt: Timestamp | null;
   /** Sorted by `pageNumber`. */
@@ -105,13 +109,8 @@ export interface Note {
   updatedAt: Timestamp;
 }
 
-/** Unsaved editor content. `noteId` is null for a new note. */
-export interface NoteDraft {
-  workId: string;
-  noteId: string | null;
-  stepId: string | null;
-  text: string;
-}
+/** The note editor's content. A new note gets its `id` when the editor opens. */
+export type NoteDraft = Pick<Note, 'id' | 'workId' | 'stepId' | 'text'>;
 
 /** Minutes added to each ordinary working day in the range. */
 export interface ExtraTime extends DateRange {
@@ -133,6 +132,13 @@ export interface Records {
   notes: Note[];
   templates: Template[];
   workingHours: WorkingHours;
+}
+
+/** What planning depends on besides the work being planned. */
+export interface PlanningContext {
+  works: Work[];
+  workingHours: WorkingHours;
+  today: CalendarDate;
 }
 
 export interface Settings {

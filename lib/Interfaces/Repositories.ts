@@ -62,12 +62,12 @@ export class NewerSchemaError extends Error {
 }
 
 export interface SettingsRepo {
-  /** A missing or invalid value is taken from `defaults`. */
-  load(defaults: Settings): Promise<Settings>;
+  /** Resolves to null when nothing is stored; rejects an unreadable value. */
+  load(): Promise<Settings | null>;
   save(settings: Settings): Promise<void>;
 }
 
 export interface DraftRepo {
-  loadAll(): Promise<NoteDraft[]>;
-  saveAll(drafts: NoteDraft[]): Promise<void>;
+  load(): Promise<NoteDraft | null>;
+  save(draft: NoteDraft | null): Promise<void>;
 }

@@ -1,0 +1,27 @@
+import {countGraphemes} from 'unicode-segmenter/grapheme';
+
+// SQLite bindings end a string at its first NUL character.
+const removeNulCharacters = (text: string): string => text.replaceAll('\0', '');
+
+export const normalizeMultilineText = (text: string): string =>
+  removeNulCharacters(text).replace(/\r\n?/g, '\n').trim();
+
+/** Pasted line breaks and tabs become one space. */
+export const normalizeLine = (text: string): string =>
+  normalizeMultilineText(text).replace(/[\n\t]+/g, ' ');
+
+/** Zero-width characters count as blank, although `trim` keeps them. */
+export const isBlankText = (text: string): boolean =>
+  !/[^\s\u200b-\u200f\u2060]/.test(removeNulCharacters(text));
+
+export const measureTextLength = (text: string): number =>
+  countGraphemes(normalizeMultilineText(text));
+
+/** Accepts full-width digits and a decimal part. Returns NaN for other text. */
+export const parseTypedNumber = (text: string): number => {
+  const asciiText = text.normalize('NFKC').trim();
+  // A comma before three digits is a thousands separator; a decimal keypad
+  // types a comma as the decimal point in many regions.
+  const decimalText = asciiText.replace(/,(?=\d{3}\b)/g, '').replace(',', '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(decimalText) ? Number(decimalText) : NaN;
+};

@@ -1,0 +1,60 @@
+import type {CalendarDate} from './dates';
+import type {PlanningContext, Work} from './entities';
+import {createHourPlans} from './hourPlans';
+import {
+  areAllStepsDone,
+  calculateProgressLag,
+  getStepState,
+  isWorkActive,
+} from './progress';
+
+const MAX_PROGRESS_LAG = 15;
+
+export type WorkHealth =
+  | 'completed'
+  | 'archived'
+  | 'allStepsDone'
+  | 'pastDeadline'
+  | 'behind'
+  | 'onTrack';
+
+export interface BehindWork {
+  work: Work;
+  /** Always 0 in day mode. */
+  shortfallMinutes: number;
+}
+
+const isBehind = (
+  {work, shortfallMinutes}: BehindWork,
+  today: CalendarDate,
+): boolean =>
+  shortfallMinutes > 0 ||
+  work.steps.some(step => getStepState(step, today) === 'overdue') ||
+  calculateProgressLag(work, today) > MAX_PROGRESS_LAG;
+
+export const listBehindWorks = (context: PlanningContext): BehindWork[] => {
+  const shortfalls = new Map(
+    createHourPlans(context).map(plan => [plan.work, plan.shortfallMinutes]),
+  );
+  return context.works
+    .filter(isWorkActive)
+    .map(work => ({work, shortfallMinutes: shortfalls.get(work) ?? 0}))
+    .filter(candidate => isBehind(candidate, context.today));
+};
+
+export const getWorkHealth = (
+  work: Work,
+  shortfallMinutes: number,
+  today: CalendarDate,
+): WorkHealth => {
+  if (work.status !== 'active') {
+    return work.status;
+  }
+  if (areAllStepsDone(work)) {
+    return 'allStepsDone';
+  }
+  if (work.submissionDate < today) {
+    return 'pastDeadline';
+  }
+  return isBehind({work, shortfallMinutes}, today) ? 'behind' : 'onTrack';
+};
