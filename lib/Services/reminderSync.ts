@@ -1,0 +1,72 @@
+import type {i18n as I18n} from 'i18next';
+import pLimit from 'p-limit';
+import {listReminders} from '../Domain/reminders';
+import {describeReminder} from './reminderText';
+import type {ServiceContext} from './serviceContext';
+
+/**
+ * Keeps the scheduled notifications in step with the store, and returns the
+ * function that stops it. A failure sets `hasReminderFailure` and is retried
+ * after the next change.
+ */
+export const startReminderSync = (
+  {store, reminders, clock}: ServiceContext,
+  i18n: I18n,
+): (() => void) => {
+  const enqueueRebuild = pLimit(1);
+  let scheduledJson: string | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const rebuildReminders = async (): Promise<void> => {
+    const state = store.getState();
+    const {reminderEnabled, reminderTime, language} = state.settings;
+    if (reminderEnabled && state.reminderPermission === null) {
+      return;
+    }
+    const t = i18n.getFixedT(language);
+    const notifications =
+      reminderEnabled && state.reminderPermission === 'granted'
+        ? listReminders({...state, reminderTime, now: clock.getNow()}).map(
+            reminder => describeReminder(reminder, t),
+          )
+        : [];
+    const json = JSON.stringify(notifications);
+    if (json === scheduledJson) {
+      return;
+    }
+    // A failed call leaves the scheduled set unknown.
+    scheduledJson = null;
+    if (notifications.length === 0) {
+      await reminders.cancelAll();
+    } else {
+      await reminders.schedule(notifications, t('reminders.channelName'));
+    }
+    scheduledJson = json;
+  };
+
+  const reportResult = (hasReminderFailure: boolean): void => {
+    if (hasReminderFailure !== store.getState().hasReminderFailure) {
+      store.setState({hasReminderFailure});
+    }
+  };
+
+  const unsubscribe = store.subscribe((state, previousState) => {
+    // Reporting a result must not start another rebuild.
+    if (state.hasReminderFailure !== previousState.hasReminderFailure) {
+      return;
+    }
+    // The timer lets the screen render the change first.
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      enqueueRebuild(rebuildReminders).then(
+        () => reportResult(false),
+        () => reportResult(true),
+      );
+    }, 0);
+  });
+
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+};
