@@ -1,5 +1,6 @@
 import {compareDates, type CalendarDate} from './dates';
 import type {Deadline, Work} from './entities';
+import {removeById} from './lists';
 
 // A deadline without a time lasts until the end of its day.
 const getSortKey = ({date, time}: Deadline): string =>
@@ -41,4 +42,33 @@ export const moveSubmissionDate = (work: Work, date: CalendarDate): Work => {
         deadline.isTarget ? {...deadline, date} : deadline,
       );
   return setDeadlines({...work, submissionDate: date}, deadlines);
+};
+
+/** A new deadline starts on the submission date, and the first one is the target. */
+export const addDeadline = (
+  deadlines: Deadline[],
+  {id, name}: Pick<Deadline, 'id' | 'name'>,
+  {submissionDate}: Work,
+): Deadline[] => [
+  ...deadlines,
+  {
+    id,
+    name,
+    date: submissionDate,
+    time: null,
+    isTarget: deadlines.length === 0,
+  },
+];
+
+/** When the target is removed, the deadline after it, or else the last one, takes over. */
+export const removeDeadline = (
+  deadlines: Deadline[],
+  deadlineId: string,
+): Deadline[] => {
+  const index = deadlines.findIndex(deadline => deadline.id === deadlineId);
+  const otherDeadlines = removeById(deadlines, deadlineId);
+  const successor = otherDeadlines.at(index) ?? otherDeadlines.at(-1);
+  return deadlines[index].isTarget && successor
+    ? markTargetDeadline(otherDeadlines, successor.id)
+    : otherDeadlines;
 };

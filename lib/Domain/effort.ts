@@ -1,5 +1,6 @@
 import type {Estimate, Step, TemplateStep, Work} from './entities';
-import {sumNumbers} from './numbers';
+import {ESTIMATE_BOUNDS} from './limits';
+import {clampNumber, sumNumbers} from './numbers';
 
 export const MINUTES_PER_WEIGHT_DAY = 120;
 
@@ -23,6 +24,24 @@ export const getTotalMinutes = (
   pageCount: number | null,
 ): number =>
   getEstimate(step).minutes * (hasPageEstimate(step) ? (pageCount ?? 0) : 1);
+
+/** Returns the same effort in the other unit. */
+export const convertEstimateUnit = (
+  {unit, minutes}: Estimate,
+  pageCount: number,
+): Estimate =>
+  unit === 'page'
+    ? {
+        unit: 'total',
+        minutes: clampNumber(minutes * pageCount, ESTIMATE_BOUNDS.total),
+      }
+    : {
+        unit: 'page',
+        minutes: clampNumber(
+          Math.round(minutes / pageCount),
+          ESTIMATE_BOUNDS.page,
+        ),
+      };
 
 /** The step's size relative to the other steps of `work`. */
 export const getStepWeight = (

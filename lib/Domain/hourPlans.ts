@@ -14,7 +14,7 @@ import {
   type GetMinutes,
 } from './hourSchedule';
 import {isWorkActive, listOpenSteps} from './progress';
-import {getRemainingWindow} from './schedule';
+import {getRemainingWindow, type ScheduleDates} from './schedule';
 import {getAvailableMinutes} from './workingHours';
 
 export const FORECAST_HORIZON_YEARS = 5;
@@ -84,6 +84,18 @@ export const listCompetingWorks = (
     )
     .map(plan => plan.work);
 };
+
+/** Returns the shortfall that the plan's work would have with other `dates`. */
+export const calculateShortfallMinutes = (
+  {work, getFreeMinutes}: HourPlan,
+  dates: ScheduleDates,
+  today: CalendarDate,
+): number =>
+  allocateBackward(
+    sumRemainingMinutes(work),
+    getRemainingWindow(dates, today),
+    getFreeMinutes,
+  ).shortfallMinutes;
 
 /** Returns null when the finish is more than `FORECAST_HORIZON_YEARS` away. */
 export const forecastFinishDate = (

@@ -1,5 +1,6 @@
 import {
   addDays,
+  countDaysBetween,
   countDaysInRange,
   getLaterDate,
   type CalendarDate,
@@ -28,6 +29,10 @@ export const getWorkingWindow = ({
   startDate,
   endDate: getLaterDate(startDate, addDays(submissionDate, -bufferDays)),
 });
+
+/** Returns the buffer days that fit after the working window. */
+export const countBufferDays = (dates: ScheduleDates): number =>
+  countDaysBetween(getWorkingWindow(dates).endDate, dates.submissionDate);
 
 /** The working window from today on. It has no days after the submission date. */
 export const getRemainingWindow = (

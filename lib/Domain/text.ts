@@ -25,3 +25,13 @@ export const parseTypedNumber = (text: string): number => {
   const decimalText = asciiText.replace(/,(?=\d{3}\b)/g, '').replace(',', '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(decimalText) ? Number(decimalText) : NaN;
 };
+
+/** Returns whole minutes, or NaN. A blank field counts as 0. */
+export const parseTypedDuration = (
+  hoursText: string,
+  minutesText: string,
+): number => {
+  const parseField = (text: string): number =>
+    isBlankText(text) ? 0 : parseTypedNumber(text);
+  return Math.round(parseField(hoursText) * 60 + parseField(minutesText));
+};
