@@ -75,6 +75,10 @@ export const radius = {small: 8, control: 14, card: 20, pill: 999} as const;
 
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.6;
+export const DISABLED_OPACITY = 0.35;
+export const MAX_FONT_SCALE = 2;
+/** For text in bars and grids that cannot grow. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 // iOS resolves a font by its PostScript name, so weight is selected by family.
 export const fontFamily = {

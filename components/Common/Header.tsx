@@ -1,0 +1,93 @@
+import type {FC, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {layout} from '../../styles/layout';
+import {MAX_COMPACT_FONT_SCALE, spacing} from '../../styles/tokens';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {TextButton} from './TextButton';
+
+interface HeaderProps {
+  title?: string;
+  leading: ReactNode;
+  trailing: ReactNode;
+  inset: number;
+}
+
+const Header: FC<HeaderProps> = ({title, leading, trailing, inset}) => (
+  <View style={[styles.header, {paddingHorizontal: inset}]}>
+    <View style={styles.side}>{leading}</View>
+    <View style={layout.fill}>
+      {title !== undefined && (
+        <AppText
+          variant="headline"
+          role="heading"
+          centered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {title}
+        </AppText>
+      )}
+    </View>
+    <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+  </View>
+);
+
+interface BackHeaderProps {
+  title?: string;
+  onBack: () => void;
+  /** Icon buttons at the end of the header. */
+  children?: ReactNode;
+}
+
+export const BackHeader: FC<BackHeaderProps> = ({title, onBack, children}) => {
+  const {t} = useTranslation();
+  return (
+    <Header
+      title={title}
+      inset={spacing.sm}
+      leading={
+        <IconButton icon="back" label={t('common.back')} onPress={onBack} />
+      }
+      trailing={children}
+    />
+  );
+};
+
+interface FormHeaderProps {
+  title: string;
+  onCancel: () => void;
+  onSave?: () => void;
+  isSaving?: boolean;
+}
+
+export const FormHeader: FC<FormHeaderProps> = ({
+  title,
+  onCancel,
+  onSave,
+  isSaving,
+}) => {
+  const {t} = useTranslation();
+  return (
+    <Header
+      title={title}
+      inset={spacing.xl}
+      leading={<TextButton label={t('common.cancel')} onPress={onCancel} />}
+      trailing={
+        onSave && (
+          <TextButton
+            label={t('common.save')}
+            onPress={onSave}
+            disabled={isSaving}
+          />
+        )
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {minHeight: 52, flexDirection: 'row', alignItems: 'center'},
+  // Equal side widths keep the title centred.
+  side: {minWidth: 76, flexDirection: 'row'},
+  trailingSide: {justifyContent: 'flex-end'},
+});

@@ -1,0 +1,54 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {FC} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import type {MascotTrigger} from '../../lib/Domain/entities';
+import {createThemedStyles} from '../../styles/theme';
+import {radius, spacing} from '../../styles/tokens';
+import {AppText} from '../Common/AppText';
+import {Mascot} from '../Common/Mascot';
+
+interface MascotCardProps {
+  trigger: MascotTrigger;
+  message: string;
+}
+
+export const MascotCard: FC<MascotCardProps> = ({trigger, message}) => {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const {width} = useWindowDimensions();
+  return (
+    <View style={styles.card}>
+      <Mascot
+        trigger={trigger}
+        size={Math.min(114, width * 0.29)}
+        isPaused={!isFocused}
+      />
+      <View style={styles.bubble}>
+        <AppText variant="bodyBold" testID="mascot-message">
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    paddingRight: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.primaryTint,
+  },
+  bubble: {
+    flex: 1,
+    marginVertical: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    borderBottomLeftRadius: spacing.xs,
+    backgroundColor: colors.surface,
+  },
+}));

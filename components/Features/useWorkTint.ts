@@ -1,0 +1,7 @@
+import type {Work} from '../../lib/Domain/entities';
+import {useColors} from '../../styles/theme';
+
+export const useWorkTint = ({colorId, status}: Work): string => {
+  const colors = useColors();
+  return status === 'archived' ? colors.textSecondary : colors.work[colorId];
+};
