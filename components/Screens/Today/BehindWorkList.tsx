@@ -1,0 +1,72 @@
+import {memo, type FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {BehindWork} from '../../../lib/Domain/workHealth';
+import {layout} from '../../../styles/layout';
+import {createThemedStyles} from '../../../styles/theme';
+import {radius, spacing} from '../../../styles/tokens';
+import {joinLabels} from '../../Common/accessibility';
+import {AppText, Caption} from '../../Common/AppText';
+import {Icon} from '../../Common/Icon';
+import {Touchable} from '../../Common/Touchable';
+import {useAppNavigation} from '../../Hooks/useAppNavigation';
+import {useFormatters} from '../../Hooks/useFormatters';
+
+/** More rows would push the Today list off the screen; the work strip marks the rest. */
+const MAX_ROW_COUNT = 2;
+
+const BehindWorkRow = memo<BehindWork>(({work, shortfallMinutes}) => {
+  const {t} = useTranslation();
+  const {formatShortfall} = useFormatters();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const reason =
+    shortfallMinutes > 0
+      ? formatShortfall({unit: 'minutes', amount: shortfallMinutes})
+      : t('today.behind');
+  return (
+    <Touchable
+      label={joinLabels(t('reschedule.action'), work.title, reason)}
+      onPress={() => navigation.navigate('Reschedule', {workId: work.id})}
+      style={[layout.row, styles.row]}>
+      <Icon name="warning" color="warning" />
+      <View style={[layout.spreadRow, layout.fill]}>
+        <View style={styles.text}>
+          <AppText variant="captionBold" color="warning">
+            {reason}
+          </AppText>
+          <Caption color="warning" numberOfLines={1}>
+            {work.title}
+          </Caption>
+        </View>
+        <View style={layout.tightRow}>
+          <AppText variant="captionBold" color="warning">
+            {t('reschedule.action')}
+          </AppText>
+          <Icon name="forward" size={12} color="warning" />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+interface BehindWorkListProps {
+  behindWorks: BehindWork[];
+}
+
+export const BehindWorkList: FC<BehindWorkListProps> = ({behindWorks}) =>
+  behindWorks
+    .slice(0, MAX_ROW_COUNT)
+    .map(behindWork => (
+      <BehindWorkRow key={behindWork.work.id} {...behindWork} />
+    ));
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.warningTint,
+  },
+  text: {flexGrow: 1, width: 90},
+}));
