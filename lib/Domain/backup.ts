@@ -8,6 +8,7 @@ import {
   INVALID_DATE_MESSAGE,
   noteSchema,
   settingsSchema,
+  stepSchema,
   templateSchema,
   timestampSchema,
   workingHoursSchema,
@@ -76,12 +77,13 @@ const headerSchema = z.object({
   schemaVersion: z.int().min(1),
 });
 
-/** The fields that `nestSteps` reads. `backupSchema` checks the rest. */
+/**
+ * The fields that `nestSteps` reads. Steps are checked in full here, so that an
+ * error has their path in the file. `backupSchema` checks the rest.
+ */
 const layoutSchema = z.looseObject({
   works: z.array(z.looseObject({id: idSchema})),
-  steps: z.array(
-    z.looseObject({id: idSchema, workId: idSchema, order: z.int()}),
-  ),
+  steps: z.array(stepSchema.safeExtend({workId: idSchema, order: z.int()})),
   templates: z.array(
     z.looseObject({steps: z.array(z.looseObject({order: z.int()}))}),
   ),
@@ -222,6 +224,7 @@ export const parseBackup = (text: string): Backup => {
     backupSchema,
     nestSteps(parseWithSchema(layoutSchema, json)),
   );
+  indexByUniqueId(content.templates);
   const backup = {
     ...content,
     works: content.works.map(work => setDeadlines(work, work.deadlines)),

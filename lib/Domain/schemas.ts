@@ -98,7 +98,7 @@ export const templateSchema: z.ZodType<Template> = z
     'builtIn does not match id',
   );
 
-const stepSchema = templateStepSchema
+export const stepSchema = templateStepSchema
   .extend({
     id: idSchema,
     startDate: dateSchema,
