@@ -9,6 +9,8 @@ import {
 } from './progress';
 
 const MAX_PROGRESS_LAG = 15;
+/** Floating-point error can push a lag of exactly `MAX_PROGRESS_LAG` above it. */
+const LAG_TOLERANCE = 1e-9;
 
 export type WorkHealth =
   | 'completed'
@@ -30,7 +32,7 @@ const isBehind = (
 ): boolean =>
   shortfallMinutes > 0 ||
   work.steps.some(step => getStepState(step, today) === 'overdue') ||
-  calculateProgressLag(work, today) > MAX_PROGRESS_LAG;
+  calculateProgressLag(work, today) > MAX_PROGRESS_LAG + LAG_TOLERANCE;
 
 export const listBehindWorks = (context: PlanningContext): BehindWork[] => {
   const shortfalls = new Map(
