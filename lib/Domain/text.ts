@@ -20,9 +20,11 @@ export const measureTextLength = (text: string): number =>
 /** Accepts full-width digits and a decimal part. Returns NaN for other text. */
 export const parseTypedNumber = (text: string): number => {
   const asciiText = text.normalize('NFKC').trim();
-  // A comma before three digits is a thousands separator; a decimal keypad
-  // types a comma as the decimal point in many regions.
-  const decimalText = asciiText.replace(/,(?=\d{3}\b)/g, '').replace(',', '.');
+  // A comma that does not separate thousands is the decimal point, as a decimal
+  // keypad types it in many regions.
+  const decimalText = /^[1-9]\d{0,2}(,\d{3})+(\.|$)/.test(asciiText)
+    ? asciiText.replaceAll(',', '')
+    : asciiText.replace(',', '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(decimalText) ? Number(decimalText) : NaN;
 };
 
