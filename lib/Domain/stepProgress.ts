@@ -145,7 +145,12 @@ export const applyProgressChange = (
     return recordProgress(step, changePages(step, change, pageCount, now), now);
   }
   const progress = clampNumber(changePercentage(step, change), BOUNDS.progress);
-  return recordProgress(step, {progress, finishedPages: []}, now);
+  // A new percentage invalidates the pages kept from hour mode; undo returns them.
+  const finishedPages =
+    change.type === 'restore' && hasPageEstimate(step)
+      ? change.snapshot.finishedPages
+      : [];
+  return recordProgress(step, {progress, finishedPages}, now);
 };
 
 export const finishAllSteps = (work: Work, now: Date): Step[] =>
