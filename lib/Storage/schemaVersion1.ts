@@ -77,7 +77,7 @@ export const SCHEMA_VERSION_1: string[] = [
     workId TEXT NOT NULL REFERENCES works (id) ON DELETE CASCADE,
     name TEXT NOT NULL CHECK (name <> ''),
     ${defineDate('date')} NOT NULL,
-    time TEXT CHECK (time GLOB '[0-2][0-9]:[0-5][0-9]'),
+    time TEXT CHECK (time GLOB '[0-2][0-9]:[0-5][0-9]' AND time < '24:00'),
     isTarget INTEGER NOT NULL CHECK (isTarget IN (0, 1))
   )`,
   'CREATE INDEX deadlinesByWork ON deadlines (workId)',
