@@ -1,5 +1,5 @@
 import type {NoteDraft} from '../Domain/entities';
-import {findById, removeById, upsertById} from '../Domain/lists';
+import {findById, removeById, requireById, upsertById} from '../Domain/lists';
 import {noteSchema} from '../Domain/schemas';
 import type {ServiceContext} from './serviceContext';
 
@@ -20,10 +20,13 @@ export const createNoteService = ({
 }: ServiceContext): NoteService => ({
   saveNote: draft =>
     enqueueWrite(async () => {
-      const {notes} = store.getState();
+      const {works, notes} = store.getState();
+      // The step can be deleted while the editor is open.
+      const {steps} = requireById(works, draft.workId);
+      const stepId = findById(steps, draft.stepId)?.id ?? null;
       const updatedAt = clock.getNow().toISOString();
       const createdAt = findById(notes, draft.id)?.createdAt ?? updatedAt;
-      const note = noteSchema.parse({...draft, createdAt, updatedAt});
+      const note = noteSchema.parse({...draft, stepId, createdAt, updatedAt});
       await database.noteRepo.save(note);
       store.setState({notes: upsertById(notes, note)});
     }),

@@ -1,6 +1,6 @@
 import {setDeadlines} from '../Domain/deadlines';
 import type {Deadline, StepOutline, Work, WorkStatus} from '../Domain/entities';
-import {removeById} from '../Domain/lists';
+import {findById, removeById} from '../Domain/lists';
 import {finishAllSteps} from '../Domain/stepProgress';
 import {normalizeLine} from '../Domain/text';
 import {
@@ -28,13 +28,16 @@ export const createWorkService = (context: ServiceContext): WorkService => {
   return {
     createWork: input =>
       enqueueWrite(async () => {
+        const state = store.getState();
         const work = buildNewWork(
           {
             ...input,
+            // The template can be deleted while the wizard is open.
+            templateId: findById(state.templates, input.templateId)?.id ?? null,
             steps: input.steps.map(step => ({...step, id: createId()})),
           },
           {id: createId(), createdAt: clock.getNow().toISOString()},
-          store.getState(),
+          state,
         );
         await commitWorkChange(context, {work, previousWork: null});
         return work;
