@@ -63,11 +63,18 @@ export const createDataService = ({
     deleteAllData: () =>
       enqueueWrite(async () => {
         await files.deleteShareFiles();
+        // An unreadable draft has nothing to write back.
+        const draft = await draftRepo.load().catch(() => null);
         await draftRepo.save(null);
-        await replaceData(
-          INITIAL_RECORDS,
-          createDefaultSettings(system.getLanguage()),
-        );
+        try {
+          await replaceData(
+            INITIAL_RECORDS,
+            createDefaultSettings(system.getLanguage()),
+          );
+        } catch (error) {
+          await draftRepo.save(draft);
+          throw error;
+        }
       }),
   };
 };
