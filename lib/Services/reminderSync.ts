@@ -20,16 +20,17 @@ export const startReminderSync = (
   const rebuildReminders = async (): Promise<void> => {
     const state = store.getState();
     const {reminderEnabled, reminderTime, language} = state.settings;
-    if (reminderEnabled && state.reminderPermission === null) {
-      return;
-    }
+    // reminderPermission is null while its first check is pending or has failed.
+    const canNotify =
+      reminderEnabled &&
+      (state.reminderPermission ?? (await reminders.getPermission())) ===
+        'granted';
     const t = i18n.getFixedT(language);
-    const notifications =
-      reminderEnabled && state.reminderPermission === 'granted'
-        ? listReminders({...state, reminderTime, now: clock.getNow()}).map(
-            reminder => describeReminder(reminder, t),
-          )
-        : [];
+    const notifications = canNotify
+      ? listReminders({...state, reminderTime, now: clock.getNow()}).map(
+          reminder => describeReminder(reminder, t),
+        )
+      : [];
     const json = JSON.stringify(notifications);
     if (json === scheduledJson) {
       return;
