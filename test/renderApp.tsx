@@ -1,13 +1,27 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
+import {AppState, BackHandler} from 'react-native';
 import {App} from '../App';
 import {createTestDependencies, type TestOptions} from './testDependencies';
 
-/** Runs the pending promises and the timers of the next few frames. */
-export const flushUpdates = (milliseconds = 50) =>
-  act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const appStateListeners = new Set();
+const backListeners = new Set();
+
+const trackListeners = (emitter, listeners) =>
+  jest.spyOn(emitter, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  });
+
+/** Renders the results of the pending promises, then runs a few frames of timers. */
+export const flushUpdates = async (milliseconds = 50) => {
+  await act(async () => {});
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+};
 
 export const mountApp = async dependencies => {
   jest.useFakeTimers();
+  trackListeners(AppState, appStateListeners);
+  trackListeners(BackHandler, backListeners);
   render(<App dependencies={dependencies} />);
   await flushUpdates();
 };
@@ -19,10 +33,21 @@ export const renderApp = async (options?: TestOptions) => {
   return dependencies;
 };
 
-export const pressControl = async (role: string, name: string | RegExp) => {
-  fireEvent.press(screen.getByRole(role, {name}));
+/** Discards all state except what the fakes have stored. */
+export const restartApp = async dependencies => {
+  screen.unmount();
+  await mountApp(dependencies);
+};
+
+export const returnToForeground = async () => {
+  act(() => appStateListeners.forEach(listener => listener('active')));
   await flushUpdates();
 };
 
-export const pressButton = (name: string | RegExp) =>
-  pressControl('button', name);
+/** Android calls the newest listener first, until one returns true. */
+export const pressAndroidBack = async () => {
+  act(() => {
+    [...backListeners].reverse().some(listener => listener());
+  });
+  await flushUpdates();
+};
