@@ -26,6 +26,7 @@
         margin: 0 auto;
         overflow: clip;
         contain: paint;
+        line-break: strict;
       }
       #root {
         display: flex;

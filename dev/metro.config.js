@@ -15,6 +15,7 @@ module.exports = mergeConfig(getDefaultConfig(path.join(__dirname, '..')), {
       ),
   },
   serializer: {getModulesRunBeforeMainModule: () => []},
+  transformerPath: require.resolve('./transformWorker'),
   transformer: {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
   },
