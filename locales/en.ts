@@ -40,7 +40,8 @@ export const en = {
     longWithYear: 'EEE, MMMM d, y',
     full: 'MMMM d, y',
     month: 'MMMM y',
-    dayOfMonth: 'd',
+    rangeDate: 'MMM d',
+    rangeEndInMonth: 'd',
     shortWeekday: 'EEE',
     longWeekday: 'EEEE',
   },
@@ -223,13 +224,14 @@ export const en = {
     behind: 'Behind schedule',
     hours_one: 'About {{planned}} of your {{count}} hour',
     hours_other: 'About {{planned}} of your {{count}} hours',
+    hoursOver: 'About {{planned}} h; you have {{count}} h',
     pageTarget_one: '{{finished}} of {{count}} page today',
     pageTarget_other: '{{finished}} of {{count}} pages today',
     targetMet_one: 'Target met: {{count}} page',
     targetMet_other: 'Target met: {{count}} pages',
     timeTarget: 'About {{duration}} today',
     noTarget: 'No target today',
-    dayOff: 'No hours are planned for today. Enjoy the rest!',
+    dayOff: 'No hours planned today. Enjoy the rest!',
     addPage: '+1 page',
     noWorkTitle: 'No active works',
     noWorkMessage:
@@ -288,7 +290,7 @@ export const en = {
   },
   hours: {
     startBy: 'Start by {{date}}',
-    fits: 'It needs {{needed}}, and your free hours cover that.',
+    fits: 'It needs {{needed}} of your free hours.',
     shortfall:
       'It needs {{needed}}, more than your free hours before the deadline.',
     shortfallWithWorks_one:
@@ -434,7 +436,7 @@ export const en = {
   notes: {
     title: 'Notes',
     add: 'Add note',
-    empty: 'No notes yet. Keep printer specs, fixes and ideas here.',
+    empty: 'Keep printer specs, fixes and ideas here.',
     editorTitle: 'Note',
     textLabel: 'Note text',
     placeholder: 'Printer specs, fixes, ideas…',

@@ -69,7 +69,7 @@ export const createFormatters = (
       return t('units.minutes', {minutes});
     }
     return minutes % 30 === 0
-      ? t('units.hours', {hours: totalMinutes / 60})
+      ? t('units.hours', {hours: formatNumber(totalMinutes / 60)})
       : t('units.hoursAndMinutes', {hours, minutes});
   };
 
@@ -97,8 +97,11 @@ export const createFormatters = (
       }
       const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
       return t('dates.range', {
-        start: formatPattern(startDate, 'short'),
-        end: formatPattern(endDate, isSameMonth ? 'dayOfMonth' : 'short'),
+        start: formatPattern(startDate, 'rangeDate'),
+        end: formatPattern(
+          endDate,
+          isSameMonth ? 'rangeEndInMonth' : 'rangeDate',
+        ),
       });
     },
 

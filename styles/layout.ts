@@ -1,5 +1,10 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {spacing} from './tokens';
+
+const MIN_REGULAR_WIDTH = 350;
+
+export const useIsNarrowScreen = (): boolean =>
+  useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
 /** Arrangements that many components have in common. */
 export const layout = StyleSheet.create({

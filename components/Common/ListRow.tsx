@@ -16,6 +16,8 @@ interface RowText {
   labelColor?: ColorName;
   caption?: string;
   captionColor?: ColorName;
+  /** Truncates the caption and the value. */
+  numberOfLines?: number;
 }
 
 interface ListRowProps extends RowText {
@@ -31,6 +33,7 @@ export const ListRow: FC<ListRowProps> = ({
   labelColor,
   caption,
   captionColor = 'textSecondary',
+  numberOfLines,
   children,
   accessory,
 }) => (
@@ -42,7 +45,9 @@ export const ListRow: FC<ListRowProps> = ({
           {label}
         </AppText>
         {caption !== undefined && (
-          <Caption color={captionColor}>{caption}</Caption>
+          <Caption color={captionColor} numberOfLines={numberOfLines}>
+            {caption}
+          </Caption>
         )}
       </View>
       {children}
@@ -74,7 +79,10 @@ export const ButtonRow: FC<ButtonRowProps> = ({
     onPress={onPress}>
     <ListRow {...text} accessory={hasChevron && <Chevron />}>
       {value !== undefined && (
-        <AppText variant="bodyBold" color={valueColor}>
+        <AppText
+          variant="bodyBold"
+          color={valueColor}
+          numberOfLines={text.numberOfLines}>
           {value}
         </AppText>
       )}

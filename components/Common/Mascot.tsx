@@ -1,5 +1,5 @@
 import LottieView from 'lottie-react-native';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {mascotAnimations} from '../../assets/mascotAnimations';
@@ -16,6 +16,13 @@ interface MascotProps {
 export const Mascot = memo<MascotProps>(({trigger, size, isPaused = false}) => {
   const animationRef = useRef<LottieView>(null);
   const isAnimated = !useReducedMotion();
+  // A covered screen has no size to draw at, so a new pose waits for focus.
+  const [loadedTrigger, setLoadedTrigger] = useState<MascotTrigger | null>(
+    null,
+  );
+  if (!isPaused && loadedTrigger !== trigger) {
+    setLoadedTrigger(trigger);
+  }
 
   useEffect(() => {
     if (isAnimated && isPaused) {
@@ -30,14 +37,16 @@ export const Mascot = memo<MascotProps>(({trigger, size, isPaused = false}) => {
       aria-hidden
       testID={`mascot-${trigger}`}
       style={{width: size, height: size}}>
-      <LottieView
-        key={trigger}
-        ref={animationRef}
-        source={mascotAnimations[trigger]}
-        autoPlay={isAnimated && !isPaused}
-        loop={isAnimated}
-        style={layout.fill}
-      />
+      {loadedTrigger && (
+        <LottieView
+          key={loadedTrigger}
+          ref={animationRef}
+          source={mascotAnimations[loadedTrigger]}
+          autoPlay={isAnimated && !isPaused}
+          loop={isAnimated}
+          style={layout.fill}
+        />
+      )}
     </View>
   );
 });

@@ -53,7 +53,12 @@ export const SegmentedControl = <Value extends string | number>({
 };
 
 const useStyles = createThemedStyles(colors => ({
-  group: {flexDirection: 'row', paddingHorizontal: 3},
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+  },
   // The track is thinner than the touch targets on top of it.
   track: {
     position: 'absolute',

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import type {Bounds} from '../../lib/Domain/limits';
 import {clampNumber} from '../../lib/Domain/numbers';
 import {layout} from '../../styles/layout';
@@ -59,9 +60,14 @@ export const DurationStepper: FC<DurationStepperProps> = ({
       <Touchable
         label={joinLabels(label, formatDuration(minutes))}
         onPress={openDialog}
-        style={layout.center}>
+        style={[layout.center, styles.value]}>
         <AppText variant="bodyBold">{formatDuration(minutes)}</AppText>
       </Touchable>
     </Stepper>
   );
 };
+
+const styles = StyleSheet.create({
+  // Wide enough for the usual values, so that the buttons do not move.
+  value: {minWidth: 54},
+});

@@ -99,6 +99,7 @@ const NoteEditor: FC<NoteEditorProps> = ({
             findById(work.steps, draft.stepId)?.name ?? t('notes.wholeWork')
           }
           valueColor="primary"
+          numberOfLines={1}
           onPress={pickStep}
         />
       </CardList>

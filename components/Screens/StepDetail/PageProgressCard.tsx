@@ -1,9 +1,9 @@
 import {memo, useState, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {Step} from '../../../lib/Domain/entities';
 import {listPageNumbers} from '../../../lib/Domain/stepProgress';
-import {layout} from '../../../styles/layout';
+import {layout, useIsNarrowScreen} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import {
   MAX_COMPACT_FONT_SCALE,
@@ -19,7 +19,6 @@ import {ProgressDial} from './ProgressDial';
 
 /** A longer work shows one group at a time, which keeps a 500-page grid fast. */
 const PAGES_PER_GROUP = 60;
-const MIN_WIDTH_FOR_SIX_COLUMNS = 350;
 const CELL_PADDING = 3;
 
 interface PageCellProps {
@@ -74,7 +73,7 @@ export const PageProgressCard: FC<PageProgressCardProps> = ({
 }) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SIX_COLUMNS;
+  const isNarrow = useIsNarrowScreen();
   const finishedNumbers = new Set(
     step.finishedPages.map(page => page.pageNumber),
   );
@@ -110,19 +109,19 @@ export const PageProgressCard: FC<PageProgressCardProps> = ({
           style={styles.finishedCount}>
           {finishedNumbers.size}
         </AppText>
-        <Caption allowFontScaling={false}>
+        <Caption
+          allowFontScaling={false}
+          style={isNarrow && styles.narrowCaption}>
           {t('stepDetail.ofPages', {count: pageCount})}
         </Caption>
       </ProgressDial>
       {groups.length > 1 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <SegmentedControl
-            label={t('stepDetail.pageRange')}
-            options={groups}
-            value={groupOffset}
-            onChange={setGroupOffset}
-          />
-        </ScrollView>
+        <SegmentedControl
+          label={t('stepDetail.pageRange')}
+          options={groups}
+          value={groupOffset}
+          onChange={setGroupOffset}
+        />
       )}
       <View style={styles.grid}>
         {pageNumbers
@@ -144,6 +143,7 @@ export const PageProgressCard: FC<PageProgressCardProps> = ({
 
 const useStyles = createThemedStyles(colors => ({
   finishedCount: {fontSize: 38, lineHeight: 44},
+  narrowCaption: {fontSize: 11, lineHeight: 14},
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -68,10 +68,15 @@ export const TodayList: FC<TodayListProps> = ({overview}) => {
       <SectionHeader title={t('today.listTitle')}>
         {hasHourTotal && (
           <Caption>
-            {t('today.hours', {
-              planned: toRoundedHours(plannedMinutes),
-              count: toRoundedHours(availableMinutes),
-            })}
+            {t(
+              plannedMinutes > availableMinutes
+                ? 'today.hoursOver'
+                : 'today.hours',
+              {
+                planned: toRoundedHours(plannedMinutes),
+                count: toRoundedHours(availableMinutes),
+              },
+            )}
           </Caption>
         )}
       </SectionHeader>

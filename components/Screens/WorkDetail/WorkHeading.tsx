@@ -17,6 +17,7 @@ import {useWorkTint} from '../../Features/useWorkTint';
 
 /** Below this width, at the default text size, the title moves under the ring. */
 const MIN_TITLE_WIDTH = 150;
+const MAX_LARGE_TITLE_LENGTH = 28;
 
 interface WorkHeadingProps {
   work: Work;
@@ -48,7 +49,12 @@ export const WorkHeading: FC<WorkHeadingProps> = ({work, shortfallMinutes}) => {
               : `${category} · ${t('units.pages', {count: pageCount})}`}
           </Caption>
         </View>
-        <AppText variant="title" color="heading" role="heading">
+        <AppText
+          variant={
+            work.title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'
+          }
+          color="heading"
+          role="heading">
           {work.title}
         </AppText>
         <View style={layout.wrappingRow}>

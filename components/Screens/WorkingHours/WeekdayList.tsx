@@ -7,7 +7,7 @@ import {
   hasWorkingWeekday,
   setWeekdayMinutes,
 } from '../../../lib/Domain/workingHours';
-import {layout} from '../../../styles/layout';
+import {layout, useIsNarrowScreen} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import {radius} from '../../../styles/tokens';
 import {AppText} from '../../Common/AppText';
@@ -28,6 +28,7 @@ export const WeekdayList: FC<WeekdayListProps> = ({workingHours}) => {
   const {t} = useTranslation();
   const {formatWeekday} = useFormatters();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const {updateWorkingHours} = useServices();
   const runAction = useActionRunner();
   const [isChangeRejected, setIsChangeRejected] = useState(false);
@@ -61,14 +62,16 @@ export const WeekdayList: FC<WeekdayListProps> = ({workingHours}) => {
           return (
             <View key={weekday} style={[layout.spreadRow, styles.row]}>
               <AppText style={styles.label}>{label}</AppText>
-              <View style={layout.fill}>
-                <View
-                  style={[
-                    styles.bar,
-                    {width: `${(minutes * 100) / maxMinutes}%`},
-                  ]}
-                />
-              </View>
+              {!isNarrow && (
+                <View style={layout.fill}>
+                  <View
+                    style={[
+                      styles.bar,
+                      {width: `${(minutes * 100) / maxMinutes}%`},
+                    ]}
+                  />
+                </View>
+              )}
               <DurationStepper
                 label={label}
                 minutes={minutes}
