@@ -181,3 +181,25 @@ test('finds the highest finished page of any step', () => {
 
   expect(getHighestFinishedPage(buildWork({steps}))).toBe(12);
 });
+
+test('a snapshot restores a percentage that a mode switch kept beside its pages', () => {
+  const work = buildWork({planningMode: 'hours', pageCount: 8});
+  const snapshot = buildStep({
+    estimate: PAGE_ESTIMATE,
+    progress: 95,
+    finishedPages: buildFinishedPages(7),
+  });
+  const doneStep = applyProgressChange(work, snapshot, {type: 'finish'}, NOW);
+
+  const step = applyProgressChange(
+    work,
+    doneStep,
+    {type: 'restore', snapshot},
+    NOW,
+  );
+
+  expect(step).toMatchObject({
+    progress: 95,
+    finishedPages: snapshot.finishedPages,
+  });
+});

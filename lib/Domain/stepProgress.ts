@@ -52,6 +52,24 @@ const convertPercentage = (
   };
 };
 
+// A mode switch can leave a percentage that differs from the share of finished
+// pages, so the snapshot's percentage is kept while it still fits its pages.
+const restorePages = (
+  snapshot: Step,
+  pageCount: number,
+  now: Date,
+): Progress => {
+  const {progress, finishedPages} = snapshot;
+  const fromPercentage = convertPercentage(progress, pageCount, now);
+  if (finishedPages.length === 0) {
+    return fromPercentage;
+  }
+  const fromPages = convertPages(finishedPages, pageCount);
+  return fromPages.finishedPages.length === fromPercentage.finishedPages.length
+    ? {...fromPages, progress}
+    : fromPages;
+};
+
 const changePages = (
   {finishedPages}: Step,
   change: ProgressChange,
@@ -98,9 +116,7 @@ const changePages = (
         ? removePage(change.pageNumber)
         : addPages([change.pageNumber]);
     case 'restore':
-      return change.snapshot.finishedPages.length > 0
-        ? convertPages(change.snapshot.finishedPages, pageCount)
-        : convertPercentage(change.snapshot.progress, pageCount, now);
+      return restorePages(change.snapshot, pageCount, now);
   }
 };
 
