@@ -55,6 +55,18 @@ test.each([
   },
 );
 
+test('the bar breaks before a day that two steps share', () => {
+  const steps = [
+    buildStep({startDate: '2025-05-01', endDate: '2025-05-05'}),
+    buildStep({startDate: '2025-05-05', endDate: '2025-05-09'}),
+  ];
+
+  const days = layOutCalendarDays([buildWork({steps})], MAY);
+
+  expect(days.get('2025-05-04').bars[0].isStepEnd).toBe(true);
+  expect(days.get('2025-05-05').bars[0].isStepStart).toBe(true);
+});
+
 test('marks the submission date of a work without printer deadlines', () => {
   const work = buildWork({submissionDate: '2025-05-20'});
 

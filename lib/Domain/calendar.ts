@@ -1,4 +1,5 @@
 import {
+  addDays,
   compareDates,
   doRangesOverlap,
   isDateInRange,
@@ -55,15 +56,17 @@ const listMilestones = (work: Work): Milestone[] =>
         {type: 'event', date: work.eventDate, work, deadline: null},
       ];
 
+// On a day that two steps share, the bar shows the one that starts.
 const createBar = (
   {colorId, steps}: Work,
   date: CalendarDate,
+  nextDate: CalendarDate,
 ): CalendarBar => ({
   colorId,
-  isStepStart: !steps.some(
-    step => step.startDate < date && date <= step.endDate,
-  ),
-  isStepEnd: !steps.some(step => step.startDate <= date && date < step.endDate),
+  isStepStart: steps.some(step => step.startDate === date),
+  isStepEnd:
+    steps.some(step => step.startDate === nextDate) ||
+    !steps.some(step => isDateInRange(nextDate, step)),
 });
 
 /** A work keeps its lane on consecutive days, so that its bar is continuous. */
@@ -89,7 +92,7 @@ export const layOutCalendarDays = (
         : (worksWithoutLane.shift() ?? null),
     );
     days.set(date, {
-      bars: lanes.map(work => work && createBar(work, date)),
+      bars: lanes.map(work => work && createBar(work, date, addDays(date, 1))),
       workCount: dayWorks.length,
       hiddenWorkCount: worksWithoutLane.length,
       milestones: milestones.get(date) ?? [],
