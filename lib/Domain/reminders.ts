@@ -35,7 +35,7 @@ export interface DailyReminder {
 export interface SubmissionReminder {
   type: 'submission';
   timestamp: number;
-  work: Work;
+  work: Pick<Work, 'id' | 'title'>;
   daysLeft: number;
   cutoffTime: TimeOfDay | null;
 }
@@ -110,7 +110,7 @@ const listSubmissionReminders = (
       addDays(work.submissionDate, -daysLeft),
       time,
     ).getTime(),
-    work,
+    work: {id: work.id, title: work.title},
     daysLeft,
     cutoffTime,
   });

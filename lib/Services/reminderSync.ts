@@ -25,22 +25,26 @@ export const startReminderSync = (
       reminderEnabled &&
       (state.reminderPermission ?? (await reminders.getPermission())) ===
         'granted';
-    const t = i18n.getFixedT(language);
-    const notifications = canNotify
-      ? listReminders({...state, reminderTime, now: clock.getNow()}).map(
-          reminder => describeReminder(reminder, t),
-        )
+    const reminderList = canNotify
+      ? listReminders({...state, reminderTime, now: clock.getNow()})
       : [];
-    const json = JSON.stringify(notifications);
+    // Translating costs more than listing, so the lists are compared before it.
+    const json = JSON.stringify(
+      reminderList.map(reminder => ({...reminder, language})),
+    );
     if (json === scheduledJson) {
       return;
     }
     // A failed call leaves the scheduled set unknown.
     scheduledJson = null;
-    if (notifications.length === 0) {
+    if (reminderList.length === 0) {
       await reminders.cancelAll();
     } else {
-      await reminders.schedule(notifications, t('reminders.channelName'));
+      const t = i18n.getFixedT(language);
+      await reminders.schedule(
+        reminderList.map(reminder => describeReminder(reminder, t)),
+        t('reminders.channelName'),
+      );
     }
     scheduledJson = json;
   };
