@@ -13,86 +13,81 @@ import {Card} from '../../Common/Card';
 import {ProgressRing} from '../../Common/ProgressRing';
 import {Touchable} from '../../Common/Touchable';
 import {useAppNavigation} from '../../Hooks/useAppNavigation';
-import {useFormatters} from '../../Hooks/useFormatters';
 import {useToday} from '../../Hooks/useStoreState';
 import {getWorkBadge} from '../../Features/badges';
 import {useWorkTint} from '../../Features/useWorkTint';
+import {useShortfallLabel} from './useShortfallLabel';
+import {useTodayOverview} from './useTodayOverview';
 
 const CARD_WIDTH = 166;
 const MAX_WIDTH_SCALE = 1.6;
 
 interface ActiveWorkCardProps {
   work: Work;
-  isBehind: boolean;
-  shortfallMinutes: number;
 }
 
-export const ActiveWorkCard = memo<ActiveWorkCardProps>(
-  ({work, isBehind, shortfallMinutes}) => {
-    const {t} = useTranslation();
-    const {formatShortfall} = useFormatters();
-    const navigation = useAppNavigation();
-    const {fontScale} = useWindowDimensions();
-    const today = useToday();
-    const tint = useWorkTint(work);
-    const progress = calculateWorkProgress(work);
-    const daysLeft = countDaysBetween(today, work.submissionDate);
-    const badge = getWorkBadge(work, today, t);
-    const behindLabel =
-      shortfallMinutes > 0
-        ? formatShortfall({unit: 'minutes', amount: shortfallMinutes})
-        : t('badges.behind');
-    const width =
-      CARD_WIDTH * Math.min(Math.max(1, fontScale), MAX_WIDTH_SCALE);
+export const ActiveWorkCard = memo<ActiveWorkCardProps>(({work}) => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {fontScale} = useWindowDimensions();
+  const today = useToday();
+  const tint = useWorkTint(work);
+  const progress = calculateWorkProgress(work);
+  const daysLeft = countDaysBetween(today, work.submissionDate);
+  const badge = getWorkBadge(work, today, t);
+  const isBehind = useTodayOverview(({behindWorks}) =>
+    behindWorks.some(behindWork => behindWork.work.id === work.id),
+  );
+  const behindLabel = useShortfallLabel(work.id) ?? t('badges.behind');
+  const width = CARD_WIDTH * Math.min(Math.max(1, fontScale), MAX_WIDTH_SCALE);
 
-    return (
-      <Touchable
-        label={joinLabels(
-          work.title,
-          `${progress}%`,
-          badge.label,
-          isBehind ? behindLabel : undefined,
-        )}
-        onPress={() => navigation.navigate('WorkDetail', {workId: work.id})}>
-        <Card style={[layout.tightStack, styles.card, {width}]}>
-          <View style={styles.summary}>
-            <ProgressRing
-              label={work.title}
-              progress={progress}
-              tint={tint}
-              size={54}
-            />
-            {daysLeft > 0 ? (
-              <View style={layout.fill}>
-                <AppText variant="title" color="heading">
-                  {daysLeft}
-                  <AppText variant="badge" color="heading">
-                    {t('today.dayUnit', {count: daysLeft})}
-                  </AppText>
+  return (
+    <Touchable
+      label={joinLabels(
+        work.title,
+        `${progress}%`,
+        badge.label,
+        isBehind ? behindLabel : undefined,
+      )}
+      onPress={() => navigation.navigate('WorkDetail', {workId: work.id})}>
+      <Card style={[layout.tightStack, styles.card, {width}]}>
+        <View style={styles.summary}>
+          <ProgressRing
+            label={work.title}
+            progress={progress}
+            tint={tint}
+            size={54}
+          />
+          {daysLeft > 0 ? (
+            <View style={layout.fill}>
+              <AppText variant="title" color="heading">
+                {daysLeft}
+                <AppText variant="badge" color="heading">
+                  {t('today.dayUnit', {count: daysLeft})}
                 </AppText>
-                <Caption>{t('today.toSubmit')}</Caption>
-              </View>
-            ) : (
-              <AppText
-                variant="bodyBold"
-                color={toneColors[badge.tone].foreground}>
-                {badge.label}
               </AppText>
-            )}
-          </View>
-          <AppText variant="bodyBold" numberOfLines={2}>
-            {work.title}
-          </AppText>
-          {isBehind && (
-            <View style={layout.wrappingRow}>
-              <Badge label={behindLabel} tone="danger" />
+              <Caption>{t('today.toSubmit')}</Caption>
             </View>
+          ) : (
+            <AppText
+              variant="bodyBold"
+              color={toneColors[badge.tone].foreground}>
+              {badge.label}
+            </AppText>
           )}
-        </Card>
-      </Touchable>
-    );
-  },
-);
+        </View>
+        <AppText variant="bodyBold" numberOfLines={2}>
+          {work.title}
+        </AppText>
+        {isBehind && (
+          <View style={layout.wrappingRow}>
+            <Badge label={behindLabel} tone="danger" />
+          </View>
+        )}
+      </Card>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, paddingHorizontal: 13, paddingVertical: 14},

@@ -1,26 +1,17 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import type {TodayOverview} from '../../../lib/State/selectors';
 import {spacing} from '../../../styles/tokens';
 import {SectionHeader} from '../../Common/SectionHeader';
 import {TextButton} from '../../Common/TextButton';
 import {useAppNavigation} from '../../Hooks/useAppNavigation';
 import {ActiveWorkCard} from './ActiveWorkCard';
+import {useTodayOverview} from './useTodayOverview';
 
-interface ActiveWorkStripProps {
-  overview: TodayOverview;
-}
-
-export const ActiveWorkStrip: FC<ActiveWorkStripProps> = ({overview}) => {
+export const ActiveWorkStrip: FC = () => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const shortfalls = new Map(
-    overview.behindWorks.map(({work, shortfallMinutes}) => [
-      work,
-      shortfallMinutes,
-    ]),
-  );
+  const works = useTodayOverview(overview => overview.activeWorks);
   return (
     <>
       <SectionHeader title={t('today.activeWorks')}>
@@ -31,19 +22,13 @@ export const ActiveWorkStrip: FC<ActiveWorkStripProps> = ({overview}) => {
       </SectionHeader>
       <FlatList
         horizontal
-        data={overview.activeWorks}
+        data={works}
         initialNumToRender={4}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.content}
-        renderItem={({item: work}) => (
-          <ActiveWorkCard
-            work={work}
-            isBehind={shortfalls.has(work)}
-            shortfallMinutes={shortfalls.get(work) ?? 0}
-          />
-        )}
+        renderItem={({item: work}) => <ActiveWorkCard work={work} />}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import {memo, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {BehindWork} from '../../../lib/Domain/workHealth';
+import type {Work} from '../../../lib/Domain/entities';
 import {layout} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import {radius, spacing} from '../../../styles/tokens';
@@ -10,20 +10,17 @@ import {AppText, Caption} from '../../Common/AppText';
 import {Icon} from '../../Common/Icon';
 import {Touchable} from '../../Common/Touchable';
 import {useAppNavigation} from '../../Hooks/useAppNavigation';
-import {useFormatters} from '../../Hooks/useFormatters';
+import {useShortfallLabel} from './useShortfallLabel';
+import {useTodayOverview} from './useTodayOverview';
 
 /** More rows would push the Today list off the screen; the work strip marks the rest. */
 const MAX_ROW_COUNT = 2;
 
-const BehindWorkRow = memo<BehindWork>(({work, shortfallMinutes}) => {
+const BehindWorkRow = memo<{work: Work}>(({work}) => {
   const {t} = useTranslation();
-  const {formatShortfall} = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const reason =
-    shortfallMinutes > 0
-      ? formatShortfall({unit: 'minutes', amount: shortfallMinutes})
-      : t('today.behind');
+  const reason = useShortfallLabel(work.id) ?? t('today.behind');
   return (
     <Touchable
       label={joinLabels(t('reschedule.action'), work.title, reason)}
@@ -50,16 +47,12 @@ const BehindWorkRow = memo<BehindWork>(({work, shortfallMinutes}) => {
   );
 });
 
-interface BehindWorkListProps {
-  behindWorks: BehindWork[];
-}
-
-export const BehindWorkList: FC<BehindWorkListProps> = ({behindWorks}) =>
-  behindWorks
-    .slice(0, MAX_ROW_COUNT)
-    .map(behindWork => (
-      <BehindWorkRow key={behindWork.work.id} {...behindWork} />
-    ));
+export const BehindWorkList: FC = () => {
+  const works = useTodayOverview(overview =>
+    overview.behindWorks.slice(0, MAX_ROW_COUNT).map(({work}) => work),
+  );
+  return works.map(work => <BehindWorkRow key={work.id} work={work} />);
+};
 
 const useStyles = createThemedStyles(colors => ({
   row: {

@@ -2,8 +2,6 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {LayoutAnimationConfig} from 'react-native-reanimated';
-import type {WorkStep} from '../../../lib/Domain/entities';
-import type {TodayOverview} from '../../../lib/State/selectors';
 import {spacing} from '../../../styles/tokens';
 import {AppText, Caption} from '../../Common/AppText';
 import {Card} from '../../Common/Card';
@@ -14,12 +12,14 @@ import {getStepBadge} from '../../Features/badges';
 import {DayModeCaption} from '../../Features/HourSummary';
 import {StepRow} from '../../Features/StepRow';
 import {TodayRow} from './TodayRow';
+import {useTodayOverview} from './useTodayOverview';
 
 const toRoundedHours = (minutes: number): number =>
   Math.round(minutes / 6) / 10;
 
-const NothingDue: FC<{nextStep: WorkStep | undefined}> = ({nextStep}) => {
+const NothingDue: FC = () => {
   const {t} = useTranslation();
+  const nextStep = useTodayOverview(overview => overview.nextStep);
   const today = useToday();
   return (
     <>
@@ -43,16 +43,32 @@ const NothingDue: FC<{nextStep: WorkStep | undefined}> = ({nextStep}) => {
   );
 };
 
-interface TodayListProps {
-  overview: TodayOverview;
-}
+const SubscribedRow: FC<{index: number}> = ({index}) => {
+  const rowProps = useTodayOverview(({todaySteps, targetsByStepId}) => {
+    const workStep = todaySteps.at(index);
+    const target = workStep && targetsByStepId.get(workStep.step.id);
+    return (
+      workStep && {
+        ...workStep,
+        targetMinutes: target?.minutes ?? null,
+        targetPageCount: target?.pageCount ?? null,
+      }
+    );
+  });
+  return rowProps && <TodayRow {...rowProps} hasDivider={index > 0} />;
+};
 
-export const TodayList: FC<TodayListProps> = ({overview}) => {
+export const TodayList: FC = () => {
   const {t} = useTranslation();
-  const {todaySteps, targetsByStepId, plannedMinutes, availableMinutes} =
-    overview;
-  if (todaySteps.length === 0) {
-    return <NothingDue nextStep={overview.nextStep} />;
+  const stepIds = useTodayOverview(({todaySteps}) =>
+    todaySteps.map(({step}) => step.id),
+  );
+  const plannedMinutes = useTodayOverview(overview => overview.plannedMinutes);
+  const availableMinutes = useTodayOverview(
+    overview => overview.availableMinutes,
+  );
+  if (stepIds.length === 0) {
+    return <NothingDue />;
   }
   const hasHourTotal = availableMinutes !== null && plannedMinutes > 0;
   return (
@@ -82,15 +98,8 @@ export const TodayList: FC<TodayListProps> = ({overview}) => {
       </SectionHeader>
       <LayoutAnimationConfig skipEntering skipExiting>
         <Card style={styles.list}>
-          {todaySteps.map(({work, step}, index) => (
-            <TodayRow
-              key={step.id}
-              work={work}
-              step={step}
-              hasDivider={index > 0}
-              targetMinutes={targetsByStepId.get(step.id)?.minutes ?? null}
-              targetPageCount={targetsByStepId.get(step.id)?.pageCount ?? null}
-            />
+          {stepIds.map((stepId, index) => (
+            <SubscribedRow key={stepId} index={index} />
           ))}
         </Card>
       </LayoutAnimationConfig>

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import Animated, {
   FadeIn,
@@ -23,7 +23,7 @@ import {useToday} from '../../Hooks/useStoreState';
 import {getStepBadge} from '../../Features/badges';
 import {StepRow} from '../../Features/StepRow';
 
-// The target is two numbers, not an object, so that `memo` compares it by value.
+// The target is two numbers, not an object, so that it is compared by value.
 interface TodayRowProps extends WorkStep {
   hasDivider: boolean;
   /** Null in day mode. */
@@ -31,74 +31,78 @@ interface TodayRowProps extends WorkStep {
   targetPageCount: number | null;
 }
 
-export const TodayRow = memo<TodayRowProps>(
-  ({work, step, hasDivider, targetMinutes, targetPageCount}) => {
-    const {t} = useTranslation();
-    const {formatEffort} = useFormatters();
-    const styles = useStyles();
-    const colors = useColors();
-    const today = useToday();
-    const changeProgress = useProgressChange(work.id, step.id);
+export const TodayRow: FC<TodayRowProps> = ({
+  work,
+  step,
+  hasDivider,
+  targetMinutes,
+  targetPageCount,
+}) => {
+  const {t} = useTranslation();
+  const {formatEffort} = useFormatters();
+  const styles = useStyles();
+  const colors = useColors();
+  const today = useToday();
+  const changeProgress = useProgressChange(work.id, step.id);
 
-    const describeTarget = (minutes: number): RowDetail => {
-      const tint = colors.work[work.colorId];
-      if (minutes === 0) {
-        return {text: t('today.noTarget'), tint: colors.textSecondary};
-      }
-      if (targetPageCount === null) {
-        return {
-          text: t('today.timeTarget', {duration: formatEffort(minutes)}),
+  const describeTarget = (minutes: number): RowDetail => {
+    const tint = colors.work[work.colorId];
+    if (minutes === 0) {
+      return {text: t('today.noTarget'), tint: colors.textSecondary};
+    }
+    if (targetPageCount === null) {
+      return {
+        text: t('today.timeTarget', {duration: formatEffort(minutes)}),
+        tint,
+      };
+    }
+    const finished = countPagesFinishedOn(step, today);
+    return finished >= targetPageCount
+      ? {
+          text: t('today.targetMet', {count: finished}),
+          tint: colors.success,
+          icon: 'done',
+        }
+      : {
+          text: t('today.pageTarget', {finished, count: targetPageCount}),
           tint,
         };
-      }
-      const finished = countPagesFinishedOn(step, today);
-      return finished >= targetPageCount
-        ? {
-            text: t('today.targetMet', {count: finished}),
-            tint: colors.success,
-            icon: 'done',
-          }
-        : {
-            text: t('today.pageTarget', {finished, count: targetPageCount}),
-            tint,
-          };
-    };
+  };
 
-    const isPerPage = getTrackedPageCount(work, step) !== null;
-    const incrementText = isPerPage ? '+1' : `+${PROGRESS_INCREMENT}%`;
-    return (
-      <Animated.View
-        entering={FadeIn}
-        exiting={FadeOut}
-        layout={LinearTransition}>
-        {hasDivider && <Divider />}
-        <StepRow
-          work={work}
-          step={step}
-          badge={getStepBadge(step, today, t)}
-          detail={
-            targetMinutes === null ? undefined : describeTarget(targetMinutes)
-          }
-          action={
-            <Touchable
-              label={joinLabels(
-                isPerPage ? t('today.addPage') : incrementText,
-                step.name,
-                work.title,
-              )}
-              onPress={() => changeProgress({type: 'increase'})}
-              hitSlop={spacing.sm}
-              style={[layout.center, styles.incrementButton]}>
-              <AppText variant="captionBold" color="primary">
-                {incrementText}
-              </AppText>
-            </Touchable>
-          }
-        />
-      </Animated.View>
-    );
-  },
-);
+  const isPerPage = getTrackedPageCount(work, step) !== null;
+  const incrementText = isPerPage ? '+1' : `+${PROGRESS_INCREMENT}%`;
+  return (
+    <Animated.View
+      entering={FadeIn}
+      exiting={FadeOut}
+      layout={LinearTransition}>
+      {hasDivider && <Divider />}
+      <StepRow
+        work={work}
+        step={step}
+        badge={getStepBadge(step, today, t)}
+        detail={
+          targetMinutes === null ? undefined : describeTarget(targetMinutes)
+        }
+        action={
+          <Touchable
+            label={joinLabels(
+              isPerPage ? t('today.addPage') : incrementText,
+              step.name,
+              work.title,
+            )}
+            onPress={() => changeProgress({type: 'increase'})}
+            hitSlop={spacing.sm}
+            style={[layout.center, styles.incrementButton]}>
+            <AppText variant="captionBold" color="primary">
+              {incrementText}
+            </AppText>
+          </Touchable>
+        }
+      />
+    </Animated.View>
+  );
+};
 
 const useStyles = createThemedStyles(colors => ({
   incrementButton: {

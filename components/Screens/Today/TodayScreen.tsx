@@ -1,32 +1,36 @@
-import {useMemo, type FC} from 'react';
+import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectTodayOverview} from '../../../lib/State/selectors';
 import {TabScreen} from '../../Common/TabScreen';
 import {useAppNavigation} from '../../Hooks/useAppNavigation';
 import {useFormatters} from '../../Hooks/useFormatters';
 import {useMascotMessage} from '../../Hooks/useMascot';
-import {usePlanningContext, useSettings} from '../../Hooks/useStoreState';
+import {useSettings, useStoreState, useToday} from '../../Hooks/useStoreState';
 import {CompletionNotice} from '../../Features/CompletionNotice';
 import {MascotCard} from '../../Features/MascotCard';
 import {ActiveWorkStrip} from './ActiveWorkStrip';
 import {BehindWorkList} from './BehindWorkList';
 import {NoWorkState} from './NoWorkState';
 import {TodayList} from './TodayList';
+import {useTodayOverview} from './useTodayOverview';
 
 export const TodayScreen: FC = () => {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const navigation = useAppNavigation();
   const {mascotEnabled} = useSettings();
-  const context = usePlanningContext();
-  const overview = useMemo(() => selectTodayOverview(context), [context]);
-  const mascotMessage = useMascotMessage(overview.mascotTrigger);
-  const hasActiveWorks = overview.activeWorks.length > 0;
+  const today = useToday();
+  const isFirstWork = useStoreState(state => state.works.length === 0);
+  const hasActiveWorks = useTodayOverview(
+    overview => overview.activeWorks.length > 0,
+  );
+  const finishedWorks = useTodayOverview(overview => overview.finishedWorks);
+  const mascotTrigger = useTodayOverview(overview => overview.mascotTrigger);
+  const mascotMessage = useMascotMessage(mascotTrigger);
   const openWizard = (): void => navigation.navigate('NewWork');
 
   return (
     <TabScreen
-      overline={formatDate(context.today, 'long')}
+      overline={formatDate(today, 'long')}
       title={t('tabs.Today')}
       floatingAction={
         hasActiveWorks
@@ -36,21 +40,18 @@ export const TodayScreen: FC = () => {
       {hasActiveWorks ? (
         <>
           {mascotEnabled && (
-            <MascotCard
-              trigger={overview.mascotTrigger}
-              message={mascotMessage}
-            />
+            <MascotCard trigger={mascotTrigger} message={mascotMessage} />
           )}
-          <BehindWorkList behindWorks={overview.behindWorks} />
-          {overview.finishedWorks.map(work => (
+          <BehindWorkList />
+          {finishedWorks.map(work => (
             <CompletionNotice key={work.id} work={work} />
           ))}
-          <TodayList overview={overview} />
-          <ActiveWorkStrip overview={overview} />
+          <TodayList />
+          <ActiveWorkStrip />
         </>
       ) : (
         <NoWorkState
-          isFirstWork={context.works.length === 0}
+          isFirstWork={isFirstWork}
           mascotMessage={mascotMessage}
           onCreate={openWizard}
         />
