@@ -36,7 +36,7 @@ const AppContent: FC<{i18n: I18n}> = ({i18n}) => {
       return (
         <RuntimeContext value={startup.runtime}>
           <ToastHost>
-            <ModalHost>
+            <ModalHost dismissKey={incomingFile}>
               <ReadyApp incomingFile={incomingFile} />
             </ModalHost>
           </ToastHost>

@@ -57,7 +57,12 @@ export const Navigator: FC = () => (
   <Stack.Navigator screenOptions={{headerShown: false}}>
     <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen name="WorkDetail" component={WorkDetailScreen} />
-    <Stack.Screen name="StepDetail" component={StepDetailScreen} />
+    {/* A back swipe from anywhere on the screen would take drags from the slider. */}
+    <Stack.Screen
+      name="StepDetail"
+      component={StepDetailScreen}
+      options={{fullScreenGestureEnabled: false}}
+    />
     <Stack.Screen name="Share" component={ShareScreen} />
     <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
     <Stack.Screen name="RestoreHelp" component={RestoreHelpScreen} />

@@ -5,7 +5,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, {Circle, Path} from 'react-native-svg';
+import Svg, {Circle, G, Path} from 'react-native-svg';
 import {layout} from '../../styles/layout';
 import {AppText} from './AppText';
 
@@ -69,14 +69,15 @@ export const ProgressRing: FC<ProgressRingProps> = ({
         viewBox="0 0 100 100"
         style={StyleSheet.absoluteFill}>
         <Circle {...CIRCLE_PROPS} stroke={tint} strokeOpacity={0.17} />
-        <AnimatedCircle
-          {...CIRCLE_PROPS}
-          stroke={tint}
-          strokeLinecap="round"
-          strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-          transform="rotate(-90 50 50)"
-          animatedProps={arcProps}
-        />
+        <G transform="rotate(-90 50 50)">
+          <AnimatedCircle
+            {...CIRCLE_PROPS}
+            stroke={tint}
+            strokeLinecap="round"
+            strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+            animatedProps={arcProps}
+          />
+        </G>
         {isComplete && !children && (
           <Path
             d={CHECK_MARK_PATH}

@@ -68,7 +68,8 @@ export const useForm = <Values extends object>(
       onClose?.();
       navigation.dispatch(action);
     };
-    if (isSaved.current) {
+    // A restore resets navigation after replacing the records behind the form.
+    if (isSaved.current || action.type === 'RESET') {
       closeForm();
     } else if (isSaving) {
       return;

@@ -1,7 +1,4 @@
 import {Fragment, type FC} from 'react';
-import {useTranslation} from 'react-i18next';
-import {layout} from '../../styles/layout';
-import {Button} from '../Common/Button';
 import {Divider} from '../Common/Card';
 import type {IconName} from '../Common/icons';
 import {ButtonRow} from '../Common/ListRow';
@@ -24,18 +21,8 @@ export const ActionSheet: FC<ActionSheetProps> = ({
   actions,
   onClose,
 }) => {
-  const {t} = useTranslation();
   return (
-    <Sheet
-      title={title}
-      buttons={
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={() => onClose(null)}
-          style={layout.fill}
-        />
-      }>
+    <Sheet title={title} onCancel={() => onClose(null)}>
       {actions.map((action, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}

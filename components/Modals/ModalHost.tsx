@@ -2,7 +2,9 @@ import {
   createContext,
   Fragment,
   useCallback,
+  useDeferredValue,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type FC,
@@ -34,13 +36,20 @@ interface ModalRequest {
   dismiss: () => void;
 }
 
+interface ModalHostProps extends PropsWithChildren {
+  /** A change dismisses the open modal. */
+  dismissKey: unknown;
+}
+
 /** The app's only native modal, because iOS cannot present two at once. */
-export const ModalHost: FC<PropsWithChildren> = ({children}) => {
+export const ModalHost: FC<ModalHostProps> = ({dismissKey, children}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const requestCount = useRef(0);
   const [request, setRequest] = useState<ModalRequest | null>(null);
-  const [isPresented, setIsPresented] = useState(false);
+  // The modal closes one render late, so that a dialog that follows an action
+  // sheet replaces the content of the modal that is already presented.
+  const wasOpen = useDeferredValue(request !== null);
 
   const showModal = useCallback<ShowModal>(
     renderContent =>
@@ -51,7 +60,6 @@ export const ModalHost: FC<PropsWithChildren> = ({children}) => {
         };
         Keyboard.dismiss();
         requestCount.current += 1;
-        setIsPresented(true);
         setRequest({
           key: requestCount.current,
           content: renderContent(closeModal),
@@ -61,21 +69,16 @@ export const ModalHost: FC<PropsWithChildren> = ({children}) => {
     [],
   );
 
-  // Dismissal waits for a timer, so that a dialog that follows an action sheet
-  // replaces the content of the modal that is already presented.
-  useEffect(() => {
-    if (request === null && isPresented) {
-      const timer = setTimeout(() => setIsPresented(false), 0);
-      return () => clearTimeout(timer);
-    }
-  }, [request, isPresented]);
-
   const dismissModal = (): void => request?.dismiss();
+
+  const handleKeyChange = useEffectEvent(dismissModal);
+  useEffect(() => handleKeyChange(), [dismissKey]);
+
   return (
     <ModalContext value={showModal}>
       {children}
       <Modal
-        visible={isPresented}
+        visible={request !== null || wasOpen}
         transparent
         statusBarTranslucent
         navigationBarTranslucent

@@ -1,5 +1,4 @@
 import {useState, type ComponentType, type FC} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Language} from '../../lib/Domain/entities';
 import type {
@@ -7,7 +6,6 @@ import type {
   PickerRequest,
 } from '../../lib/Interfaces/DateTimePicker';
 import {layout} from '../../styles/layout';
-import {Button} from '../Common/Button';
 import {Sheet} from './Sheet';
 
 interface PickerSheetProps {
@@ -25,26 +23,12 @@ export const PickerSheet: FC<PickerSheetProps> = ({
   Control,
   onClose,
 }) => {
-  const {t} = useTranslation();
   const [draftValue, setDraftValue] = useState(request.value);
   return (
     <Sheet
       title={title}
-      buttons={
-        <>
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={() => onClose(null)}
-            style={layout.fill}
-          />
-          <Button
-            label={t('common.done')}
-            onPress={() => onClose(draftValue)}
-            style={layout.fill}
-          />
-        </>
-      }>
+      onCancel={() => onClose(null)}
+      onDone={() => onClose(draftValue)}>
       <View style={layout.center}>
         <Control
           request={{...request, value: draftValue}}

@@ -1,4 +1,5 @@
 import type {FC, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import Animated, {SlideInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -6,14 +7,17 @@ import {layout} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 import {radius, spacing} from '../../styles/tokens';
 import {AppText} from '../Common/AppText';
+import {Button} from '../Common/Button';
 
 interface SheetProps {
   title: string;
-  buttons: ReactNode;
+  onCancel: () => void;
+  onDone?: () => void;
   children: ReactNode;
 }
 
-export const Sheet: FC<SheetProps> = ({title, buttons, children}) => {
+export const Sheet: FC<SheetProps> = ({title, onCancel, onDone, children}) => {
+  const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -29,7 +33,21 @@ export const Sheet: FC<SheetProps> = ({title, buttons, children}) => {
         {title}
       </AppText>
       <ScrollView bounces={false}>{children}</ScrollView>
-      <View style={layout.row}>{buttons}</View>
+      <View style={layout.row}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={onCancel}
+          style={layout.fill}
+        />
+        {onDone && (
+          <Button
+            label={t('common.done')}
+            onPress={onDone}
+            style={layout.fill}
+          />
+        )}
+      </View>
     </Animated.View>
   );
 };

@@ -12,9 +12,8 @@ import {hasErrors, validateDeadline} from '../../../lib/Domain/validation';
 import type {ScreenProps} from '../../App/routes';
 import {AppText, Caption} from '../../Common/AppText';
 import {CardList} from '../../Common/Card';
-import {FormHeader} from '../../Common/Header';
 import {ButtonRow} from '../../Common/ListRow';
-import {Screen} from '../../Common/Screen';
+import {FormScreen} from '../../Forms/FormScreen';
 import {useForm} from '../../Hooks/useForm';
 import {useRescheduleOffer} from '../../Hooks/useRescheduleOffer';
 import {useDependencies, useServices} from '../../Hooks/useRuntime';
@@ -51,15 +50,7 @@ const Deadlines: FC<{work: Work}> = ({work}) => {
     });
 
   return (
-    <Screen
-      header={
-        <FormHeader
-          title={t('deadlines.title')}
-          onCancel={form.cancel}
-          onSave={saveDeadlines}
-          isSaving={form.isSaving}
-        />
-      }>
+    <FormScreen title={t('deadlines.title')} form={form} onSave={saveDeadlines}>
       <AppText color="textSecondary">{t('deadlines.intro')}</AppText>
       {deadlines.map((deadline, index) => (
         <DeadlineCard
@@ -99,7 +90,7 @@ const Deadlines: FC<{work: Work}> = ({work}) => {
           {t('deadlines.limit', {max: BOUNDS.deadlineCount.max})}
         </Caption>
       )}
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -5,8 +5,7 @@ import {useAnimatedRef} from 'react-native-reanimated';
 import type {StepOutline, Work} from '../../../lib/Domain/entities';
 import type {ScreenProps} from '../../App/routes';
 import {Caption} from '../../Common/AppText';
-import {FormHeader} from '../../Common/Header';
-import {Screen} from '../../Common/Screen';
+import {FormScreen} from '../../Forms/FormScreen';
 import {StepListEditor} from '../../Forms/StepListEditor';
 import {areStepsValid} from '../../Forms/stepOutlines';
 import {useForm} from '../../Hooks/useForm';
@@ -34,16 +33,11 @@ const EditSteps: FC<{work: Work}> = ({work}) => {
     });
 
   return (
-    <Screen
-      scrollRef={scrollRef}
-      header={
-        <FormHeader
-          title={t('steps.edit')}
-          onCancel={form.cancel}
-          onSave={saveSteps}
-          isSaving={form.isSaving}
-        />
-      }>
+    <FormScreen
+      title={t('steps.edit')}
+      form={form}
+      onSave={saveSteps}
+      scrollRef={scrollRef}>
       <StepListEditor
         steps={steps}
         planning={work}
@@ -53,7 +47,7 @@ const EditSteps: FC<{work: Work}> = ({work}) => {
         onChange={editedSteps => form.changeValues({steps: editedSteps})}
       />
       <Caption centered>{t('steps.editHint')}</Caption>
-    </Screen>
+    </FormScreen>
   );
 };
 

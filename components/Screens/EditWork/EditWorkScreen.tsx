@@ -10,9 +10,8 @@ import {
 } from '../../../lib/Domain/workEditing';
 import {canReschedule} from '../../../lib/Domain/workSchedule';
 import type {ScreenProps} from '../../App/routes';
-import {FormHeader} from '../../Common/Header';
-import {Screen} from '../../Common/Screen';
 import {SectionHeader} from '../../Common/SectionHeader';
+import {FormScreen} from '../../Forms/FormScreen';
 import {HourPlanningSection} from '../../Forms/HourPlanningSection';
 import {WorkBasicsSection} from '../../Forms/WorkBasicsSection';
 import {WorkDatesSection} from '../../Forms/WorkDatesSection';
@@ -78,15 +77,7 @@ const EditWork: FC<{work: Work}> = ({work}) => {
 
   const sectionProps = {values, errors, onChange: changeValues};
   return (
-    <Screen
-      header={
-        <FormHeader
-          title={t('editWork.title')}
-          onCancel={form.cancel}
-          onSave={saveWork}
-          isSaving={form.isSaving}
-        />
-      }>
+    <FormScreen title={t('editWork.title')} form={form} onSave={saveWork}>
       <WorkBasicsSection {...sectionProps} />
       <ColorPicker
         colorId={values.colorId}
@@ -101,7 +92,7 @@ const EditWork: FC<{work: Work}> = ({work}) => {
           canReschedule(editedWork) && <HourSummary work={editedWork} />
         }
       />
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -8,11 +8,10 @@ import {validateText} from '../../../lib/Domain/validation';
 import {layout} from '../../../styles/layout';
 import type {ScreenProps, StackParams} from '../../App/routes';
 import {CardList} from '../../Common/Card';
-import {FormHeader} from '../../Common/Header';
 import {ButtonRow} from '../../Common/ListRow';
-import {Screen} from '../../Common/Screen';
 import {TextField} from '../../Common/TextField';
 import {FieldErrorText} from '../../Forms/FieldErrorText';
+import {FormScreen} from '../../Forms/FormScreen';
 import {LengthCounter} from '../../Forms/LengthCounter';
 import {useActionSheet, useDeleteConfirmation} from '../../Hooks/useOverlays';
 import {useRuntime} from '../../Hooks/useRuntime';
@@ -68,6 +67,9 @@ const NoteEditor: FC<NoteEditorProps> = ({
     });
 
   const deleteNote = async (): Promise<void> => {
+    if (form.isSaving) {
+      return;
+    }
     const isConfirmed = await confirmDelete(
       t('notes.deleteTitle'),
       t('notes.deleteMessage'),
@@ -81,15 +83,7 @@ const NoteEditor: FC<NoteEditorProps> = ({
   };
 
   return (
-    <Screen
-      header={
-        <FormHeader
-          title={t('notes.editorTitle')}
-          onCancel={form.cancel}
-          onSave={saveNote}
-          isSaving={form.isSaving}
-        />
-      }>
+    <FormScreen title={t('notes.editorTitle')} form={form} onSave={saveNote}>
       <CardList>
         <ButtonRow
           icon="link"
@@ -130,7 +124,7 @@ const NoteEditor: FC<NoteEditorProps> = ({
           />
         </CardList>
       )}
-    </Screen>
+    </FormScreen>
   );
 };
 

@@ -169,6 +169,17 @@ describe('a file that arrives', () => {
     expect(screen.queryByText('Archive')).not.toBeOnTheScreen();
   });
 
+  test('over an unsaved form ends on Today once it is restored', async () => {
+    const app = await renderApp();
+    await pressButton('Create your first work');
+    await typeText('Title', 'Unsaved book');
+
+    await openFile(app, file);
+    await confirmRestore();
+
+    expect(listActiveWorks()).toEqual(['Exported book']);
+  });
+
   test('over an unsaved form leaves the form intact when it is cancelled', async () => {
     const app = await renderApp();
     await pressButton('Create your first work');
@@ -178,18 +189,6 @@ describe('a file that arrives', () => {
     await pressButton('Cancel');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Unsaved book');
-  });
-
-  test('over an unsaved form asks before the restore discards that form', async () => {
-    const app = await renderApp();
-    await pressButton('Create your first work');
-    await typeText('Title', 'Unsaved book');
-
-    await openFile(app, file);
-    await confirmRestore();
-    await pressButton('Discard');
-
-    expect(listActiveWorks()).toEqual(['Exported book']);
   });
 });
 

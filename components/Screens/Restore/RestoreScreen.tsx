@@ -54,12 +54,15 @@ export const RestoreScreen: FC<ScreenProps<'Restore'>> = ({navigation}) => {
   const result = useIncomingBackup();
 
   const showRestoredData = (): void => {
-    navigation.popTo('Tabs', {screen: 'Today'});
+    navigation.reset({index: 0, routes: [{name: 'Tabs'}]});
     // Restoring can change the language, and `t` is fixed to the previous one.
     showToast({message: i18n.t('toasts.restored')});
   };
 
   const confirmRestore = async (backup: Backup): Promise<void> => {
+    if (form.isSaving) {
+      return;
+    }
     const isConfirmed = await requestConfirmation({
       icon: 'importFile',
       title: t('restore.confirmTitle'),

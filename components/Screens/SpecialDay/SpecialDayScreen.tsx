@@ -10,11 +10,10 @@ import {
 } from '../../../lib/Domain/workingHours';
 import type {ScreenProps} from '../../App/routes';
 import {CardList} from '../../Common/Card';
-import {FormHeader} from '../../Common/Header';
 import {ButtonRow, ListRow, SwitchRow} from '../../Common/ListRow';
-import {Screen} from '../../Common/Screen';
 import {DateRow} from '../../Forms/DateRow';
 import {DurationStepper} from '../../Forms/DurationStepper';
+import {FormScreen} from '../../Forms/FormScreen';
 import {useForm} from '../../Hooks/useForm';
 import {useFormatters} from '../../Hooks/useFormatters';
 import {useServices} from '../../Hooks/useRuntime';
@@ -53,15 +52,10 @@ export const SpecialDayScreen: FC<ScreenProps<'SpecialDay'>> = ({route}) => {
     });
 
   return (
-    <Screen
-      header={
-        <FormHeader
-          title={t('workingHours.specialDay')}
-          onCancel={form.cancel}
-          onSave={saveDay}
-          isSaving={form.isSaving}
-        />
-      }>
+    <FormScreen
+      title={t('workingHours.specialDay')}
+      form={form}
+      onSave={saveDay}>
       <CardList>
         <DateRow
           icon="calendar"
@@ -111,6 +105,6 @@ export const SpecialDayScreen: FC<ScreenProps<'SpecialDay'>> = ({route}) => {
           />
         </CardList>
       )}
-    </Screen>
+    </FormScreen>
   );
 };

@@ -11,10 +11,9 @@ import {layout} from '../../../styles/layout';
 import {useColors} from '../../../styles/theme';
 import type {ScreenProps} from '../../App/routes';
 import {AppText, Caption} from '../../Common/AppText';
-import {FormHeader} from '../../Common/Header';
-import {Screen} from '../../Common/Screen';
 import {SegmentedControl} from '../../Common/SegmentedControl';
 import {TextButton} from '../../Common/TextButton';
+import {FormScreen} from '../../Forms/FormScreen';
 import {NameField} from '../../Forms/NameField';
 import {StepListEditor} from '../../Forms/StepListEditor';
 import {areStepsValid} from '../../Forms/stepOutlines';
@@ -53,6 +52,9 @@ export const TemplateEditorScreen: FC<ScreenProps<'TemplateEditor'>> = ({
     });
 
   const deleteTemplate = async (): Promise<void> => {
+    if (form.isSaving) {
+      return;
+    }
     const isConfirmed = await confirmDelete(
       t('templates.deleteTitle'),
       t('templates.deleteMessage'),
@@ -69,16 +71,11 @@ export const TemplateEditorScreen: FC<ScreenProps<'TemplateEditor'>> = ({
     source.type === 'edit' ? 'templates.editTitle' : 'templates.newTitle',
   );
   return (
-    <Screen
-      scrollRef={scrollRef}
-      header={
-        <FormHeader
-          title={title}
-          onCancel={form.cancel}
-          onSave={saveTemplate}
-          isSaving={form.isSaving}
-        />
-      }>
+    <FormScreen
+      title={title}
+      form={form}
+      onSave={saveTemplate}
+      scrollRef={scrollRef}>
       <NameField
         label={t('templates.name')}
         placeholder={t('templates.namePlaceholder')}
@@ -119,6 +116,6 @@ export const TemplateEditorScreen: FC<ScreenProps<'TemplateEditor'>> = ({
           onPress={deleteTemplate}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 };

@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StepOutline} from '../../../lib/Domain/entities';
+import {MAX_LENGTH} from '../../../lib/Domain/limits';
 import {findById} from '../../../lib/Domain/lists';
+import {validateText} from '../../../lib/Domain/validation';
 import type {TemplateSource} from '../../App/routes';
 import {createBlankStep, toStepOutlines} from '../../Forms/stepOutlines';
 import {useForm, type Form} from '../../Hooks/useForm';
@@ -46,7 +48,10 @@ export const useTemplateForm = (
     if (work) {
       return {
         id: createId(),
-        name: work.title,
+        // A title can be longer than a template name.
+        name: validateText(work.title, MAX_LENGTH.templateName)
+          ? ''
+          : work.title,
         steps: toStepOutlines(work.steps),
       };
     }

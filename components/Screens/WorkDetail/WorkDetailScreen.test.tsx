@@ -156,6 +156,14 @@ describe('the menu', () => {
     expect(getHeading('Book')).toBeOnTheScreen();
   });
 
+  test('suggests no template name for a title that is too long for one', async () => {
+    await renderWorkDetail(buildWork({title: 'A'.repeat(41)}));
+
+    await selectMenuAction('Save steps as a template');
+
+    expect(screen.getByText('0 / 40')).toBeOnTheScreen();
+  });
+
   test('saves the steps as a template', async () => {
     const app = await renderWorkDetail(
       buildWork({
