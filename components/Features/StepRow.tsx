@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import type {WorkStep} from '../../lib/Domain/entities';
+import type {Step, Work} from '../../lib/Domain/entities';
 import {ProgressRing} from '../Common/ProgressRing';
 import {
   SUMMARY_MARKER_SIZE,
@@ -9,8 +9,15 @@ import {
 import {useAppNavigation} from '../Hooks/useAppNavigation';
 import {useWorkTint} from './useWorkTint';
 
-type StepRowProps = WorkStep &
-  Pick<SummaryRowProps, 'badge' | 'detail' | 'action'>;
+export type WorkSummary = Pick<Work, 'id' | 'title' | 'colorId' | 'status'>;
+
+interface StepRowProps extends Pick<
+  SummaryRowProps,
+  'badge' | 'detail' | 'action'
+> {
+  work: WorkSummary;
+  step: Step;
+}
 
 /** A step among the steps of other works. It opens Step Detail. */
 export const StepRow: FC<StepRowProps> = ({work, step, ...rowProps}) => {

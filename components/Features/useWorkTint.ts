@@ -1,7 +1,10 @@
 import type {Work} from '../../lib/Domain/entities';
 import {useColors} from '../../styles/theme';
 
-export const useWorkTint = ({colorId, status}: Work): string => {
+export const useWorkTint = ({
+  colorId,
+  status,
+}: Pick<Work, 'colorId' | 'status'>): string => {
   const colors = useColors();
   return status === 'archived' ? colors.textSecondary : colors.work[colorId];
 };

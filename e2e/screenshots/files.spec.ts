@@ -63,3 +63,31 @@ defineTour('start-up', async ({app, t, language, captureScreen}) => {
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen('load-failure');
 });
+
+defineTour('newer database', async ({app, t, language, captureScreen}) => {
+  await app.openPreview({language});
+  await app.openTab('Today');
+  await app.page.evaluate(() => {
+    // Byte 63 of an SQLite file is the low byte of user_version.
+    const bytes = atob(localStorage.getItem('database'));
+    localStorage.setItem(
+      'database',
+      btoa(`${bytes.slice(0, 63)}\x63${bytes.slice(64)}`),
+    );
+  });
+  await app.page.reload();
+  await app.getControl('heading', t('failure.newerData.title')).waitFor();
+  await captureScreen('load-newer-version');
+});
+
+defineTour('crash', async ({app, t, captureScreen}) => {
+  await app.openTab('Today');
+  await app.page.evaluate(() => {
+    console.error = () => {};
+    // Settings formats a number while it renders.
+    Object.assign(Number.prototype, {toLocaleString: null});
+  });
+  await app.openTab('Settings');
+  await app.getControl('heading', t('failure.crash.title')).waitFor();
+  await captureScreen('crash');
+});

@@ -33,19 +33,19 @@ const allocateWorks = (
   works: Work[],
   {workingHours, today}: PlanningContext,
 ): HourPlan[] => {
-  const usedMinutes = new Map<CalendarDate, number>();
+  const freeMinutes = new Map<CalendarDate, number>();
   return works.map(work => {
-    const earlierUsedMinutes = new Map(usedMinutes);
+    // The copy keeps this plan's view fixed while later works take minutes.
+    const freeMinutesBefore = new Map(freeMinutes);
     const getFreeMinutes: GetMinutes = date =>
-      getAvailableMinutes(workingHours, date) -
-      (earlierUsedMinutes.get(date) ?? 0);
+      freeMinutesBefore.get(date) ?? getAvailableMinutes(workingHours, date);
     const allocation = allocateBackward(
       sumRemainingMinutes(work),
       getRemainingWindow(work, today),
       getFreeMinutes,
     );
     allocation.minutesByDate.forEach((minutes, date) =>
-      usedMinutes.set(date, (usedMinutes.get(date) ?? 0) + minutes),
+      freeMinutes.set(date, getFreeMinutes(date) - minutes),
     );
     return {...allocation, work, getFreeMinutes};
   });

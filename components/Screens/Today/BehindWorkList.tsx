@@ -16,15 +16,15 @@ import {useTodayOverview} from './useTodayOverview';
 /** More rows would push the Today list off the screen; the work strip marks the rest. */
 const MAX_ROW_COUNT = 2;
 
-const BehindWorkRow = memo<{work: Work}>(({work}) => {
+const BehindWorkRow = memo<Pick<Work, 'id' | 'title'>>(({id, title}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const reason = useShortfallLabel(work.id) ?? t('today.behind');
+  const reason = useShortfallLabel(id) ?? t('today.behind');
   return (
     <Touchable
-      label={joinLabels(t('reschedule.action'), work.title, reason)}
-      onPress={() => navigation.navigate('Reschedule', {workId: work.id})}
+      label={joinLabels(t('reschedule.action'), title, reason)}
+      onPress={() => navigation.navigate('Reschedule', {workId: id})}
       style={[layout.row, styles.row]}>
       <Icon name="warning" color="warning" />
       <View style={[layout.spreadRow, layout.fill]}>
@@ -33,7 +33,7 @@ const BehindWorkRow = memo<{work: Work}>(({work}) => {
             {reason}
           </AppText>
           <Caption color="warning" numberOfLines={1}>
-            {work.title}
+            {title}
           </Caption>
         </View>
         <View style={layout.tightRow}>
@@ -51,7 +51,9 @@ export const BehindWorkList: FC = () => {
   const works = useTodayOverview(overview =>
     overview.behindWorks.slice(0, MAX_ROW_COUNT).map(({work}) => work),
   );
-  return works.map(work => <BehindWorkRow key={work.id} work={work} />);
+  return works.map(({id, title}) => (
+    <BehindWorkRow key={id} id={id} title={title} />
+  ));
 };
 
 const useStyles = createThemedStyles(colors => ({

@@ -11,7 +11,7 @@ import {useToday} from '../../Hooks/useStoreState';
 import {getStepBadge} from '../../Features/badges';
 import {DayModeCaption} from '../../Features/HourSummary';
 import {StepRow} from '../../Features/StepRow';
-import {TodayRow} from './TodayRow';
+import {ConnectedTodayRow} from './ConnectedTodayRow';
 import {useTodayOverview} from './useTodayOverview';
 
 const toRoundedHours = (minutes: number): number =>
@@ -41,21 +41,6 @@ const NothingDue: FC = () => {
       )}
     </>
   );
-};
-
-const SubscribedRow: FC<{index: number}> = ({index}) => {
-  const rowProps = useTodayOverview(({todaySteps, targetsByStepId}) => {
-    const workStep = todaySteps.at(index);
-    const target = workStep && targetsByStepId.get(workStep.step.id);
-    return (
-      workStep && {
-        ...workStep,
-        targetMinutes: target?.minutes ?? null,
-        targetPageCount: target?.pageCount ?? null,
-      }
-    );
-  });
-  return rowProps && <TodayRow {...rowProps} hasDivider={index > 0} />;
 };
 
 export const TodayList: FC = () => {
@@ -99,7 +84,7 @@ export const TodayList: FC = () => {
       <LayoutAnimationConfig skipEntering skipExiting>
         <Card style={styles.list}>
           {stepIds.map((stepId, index) => (
-            <SubscribedRow key={stepId} index={index} />
+            <ConnectedTodayRow key={stepId} index={index} />
           ))}
         </Card>
       </LayoutAnimationConfig>

@@ -5,9 +5,11 @@ import Animated, {
   FadeOut,
   LinearTransition,
 } from 'react-native-reanimated';
-import {countPagesFinishedOn} from '../../../lib/Domain/dailyTargets';
-import {getTrackedPageCount} from '../../../lib/Domain/effort';
-import type {WorkStep} from '../../../lib/Domain/entities';
+import {
+  countPagesFinishedOn,
+  type DailyTarget,
+} from '../../../lib/Domain/dailyTargets';
+import type {Step} from '../../../lib/Domain/entities';
 import {PROGRESS_INCREMENT} from '../../../lib/Domain/stepProgress';
 import {layout} from '../../../styles/layout';
 import {createThemedStyles, useColors} from '../../../styles/theme';
@@ -21,22 +23,21 @@ import {useFormatters} from '../../Hooks/useFormatters';
 import {useProgressChange} from '../../Hooks/useProgressChange';
 import {useToday} from '../../Hooks/useStoreState';
 import {getStepBadge} from '../../Features/badges';
-import {StepRow} from '../../Features/StepRow';
+import {StepRow, type WorkSummary} from '../../Features/StepRow';
 
-// The target is two numbers, not an object, so that it is compared by value.
-interface TodayRowProps extends WorkStep {
+interface TodayRowProps {
+  work: WorkSummary;
+  step: Step;
+  /** Undefined in day mode. */
+  target: DailyTarget | undefined;
   hasDivider: boolean;
-  /** Null in day mode. */
-  targetMinutes: number | null;
-  targetPageCount: number | null;
 }
 
 export const TodayRow: FC<TodayRowProps> = ({
   work,
   step,
+  target,
   hasDivider,
-  targetMinutes,
-  targetPageCount,
 }) => {
   const {t} = useTranslation();
   const {formatEffort} = useFormatters();
@@ -45,31 +46,31 @@ export const TodayRow: FC<TodayRowProps> = ({
   const today = useToday();
   const changeProgress = useProgressChange(work.id, step.id);
 
-  const describeTarget = (minutes: number): RowDetail => {
+  const describeTarget = ({minutes, pageCount}: DailyTarget): RowDetail => {
     const tint = colors.work[work.colorId];
     if (minutes === 0) {
       return {text: t('today.noTarget'), tint: colors.textSecondary};
     }
-    if (targetPageCount === null) {
+    if (pageCount === null) {
       return {
         text: t('today.timeTarget', {duration: formatEffort(minutes)}),
         tint,
       };
     }
     const finished = countPagesFinishedOn(step, today);
-    return finished >= targetPageCount
+    return finished >= pageCount
       ? {
           text: t('today.targetMet', {count: finished}),
           tint: colors.success,
           icon: 'done',
         }
       : {
-          text: t('today.pageTarget', {finished, count: targetPageCount}),
+          text: t('today.pageTarget', {finished, count: pageCount}),
           tint,
         };
   };
 
-  const isPerPage = getTrackedPageCount(work, step) !== null;
+  const isPerPage = target !== undefined && target.pageCount !== null;
   const incrementText = isPerPage ? '+1' : `+${PROGRESS_INCREMENT}%`;
   return (
     <Animated.View
@@ -81,9 +82,7 @@ export const TodayRow: FC<TodayRowProps> = ({
         work={work}
         step={step}
         badge={getStepBadge(step, today, t)}
-        detail={
-          targetMinutes === null ? undefined : describeTarget(targetMinutes)
-        }
+        detail={target && describeTarget(target)}
         action={
           <Touchable
             label={joinLabels(

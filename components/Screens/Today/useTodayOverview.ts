@@ -15,7 +15,7 @@ const getOverview = (state: StoreState): TodayOverview => {
 
 /**
  * Each part of Today subscribes to its own slice of the overview, so a progress
- * tap re-renders the rows of one work and none of the lists around them.
+ * tap re-renders its own row and its work's card, however long the list is.
  */
 export const useTodayOverview = <Value>(
   selectValue: (overview: TodayOverview) => Value,
