@@ -91,6 +91,7 @@ export const StepEditorRow: FC<StepEditorRowProps> = ({
             />
           )}
         </View>
+        <FieldErrorText error={nameError ?? errors.weightDays} />
         {planning.planningMode === 'hours' && (
           <EstimateField
             stepName={name}
@@ -100,7 +101,6 @@ export const StepEditorRow: FC<StepEditorRowProps> = ({
             onChange={estimate => onChange({estimate})}
           />
         )}
-        <FieldErrorText error={nameError ?? errors.weightDays} />
       </View>
       <IconButton
         icon="remove"

@@ -9,7 +9,7 @@ import {moveItem, removeById, upsertById} from '../../lib/Domain/lists';
 import {sumNumbers} from '../../lib/Domain/numbers';
 import type {FieldError} from '../../lib/Domain/validation';
 import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/tokens';
+import {MIN_TOUCH_SIZE, spacing} from '../../styles/tokens';
 import {AppText, Caption} from '../Common/AppText';
 import {Button} from '../Common/Button';
 import type {ScrollRef} from '../Common/Screen';
@@ -66,6 +66,8 @@ export const StepListEditor: FC<StepListEditorProps> = ({
         rowGap={spacing.sm}
         customHandle
         dragActivationDelay={0}
+        // Activation takes a frame, in which a quick drag exceeds the default offset.
+        dragActivationFailOffset={MIN_TOUCH_SIZE}
         activeItemScale={1.03}
         inactiveItemOpacity={1}
         overDrag="vertical"
