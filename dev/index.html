@@ -15,6 +15,17 @@
         font-family: RoundedMplus1c-Bold;
         src: url(/bold.ttf);
       }
+      /* Phones have an emoji font; a CI machine may not. */
+      @font-face {
+        font-family: RoundedMplus1c-Medium;
+        src: url(/emoji.ttf);
+        unicode-range: U+200D, U+1F000-1FAFF;
+      }
+      @font-face {
+        font-family: RoundedMplus1c-Bold;
+        src: url(/emoji.ttf);
+        unicode-range: U+200D, U+1F000-1FAFF;
+      }
       html {
         height: 100%;
         background: light-dark(#dce3ef, #060a14);

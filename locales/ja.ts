@@ -208,7 +208,7 @@ export const ja: typeof en = {
   },
   discard: {
     title: '変更を破棄しますか？',
-    message: '入力した内容はまだ保存されていません。',
+    message: 'まだ保存されていません。',
     confirm: '破棄する',
     cancel: '編集を続ける',
   },
@@ -404,7 +404,7 @@ export const ja: typeof en = {
   reschedule: {
     action: '予定を立て直す',
     save: 'この予定にする',
-    offerTitle: '予定も立て直しますか？',
+    offerTitle: '予定も見直しますか？',
     offerMessage:
       '変更を保存しました。工程の日程は元のままです。新しい日程は、確定する前に確認できます。',
     offerDecline: 'このまま',

@@ -1,11 +1,14 @@
 import type {FC, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {layout} from '../../styles/layout';
+import {layout, useIsNarrowScreen} from '../../styles/layout';
 import {MAX_COMPACT_FONT_SCALE, spacing} from '../../styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {TextButton} from './TextButton';
+
+const SIDE_WIDTH = 76;
+const NARROW_SIDE_WIDTH = 56;
 
 interface HeaderProps {
   title?: string;
@@ -14,23 +17,30 @@ interface HeaderProps {
   inset: number;
 }
 
-const Header: FC<HeaderProps> = ({title, leading, trailing, inset}) => (
-  <View style={[styles.header, {paddingHorizontal: inset}]}>
-    <View style={styles.side}>{leading}</View>
-    <View style={layout.fill}>
-      {title !== undefined && (
-        <AppText
-          variant="headline"
-          role="heading"
-          centered
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {title}
-        </AppText>
-      )}
+const Header: FC<HeaderProps> = ({title, leading, trailing, inset}) => {
+  // Equal side widths keep the title centred.
+  const sideStyle = [
+    styles.side,
+    {minWidth: useIsNarrowScreen() ? NARROW_SIDE_WIDTH : SIDE_WIDTH},
+  ];
+  return (
+    <View style={[styles.header, {paddingHorizontal: inset}]}>
+      <View style={sideStyle}>{leading}</View>
+      <View style={layout.fill}>
+        {title !== undefined && (
+          <AppText
+            variant="headline"
+            role="heading"
+            centered
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={[sideStyle, styles.trailingSide]}>{trailing}</View>
     </View>
-    <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
-  </View>
-);
+  );
+};
 
 interface BackHeaderProps {
   title?: string;
@@ -87,7 +97,6 @@ export const FormHeader: FC<FormHeaderProps> = ({
 
 const styles = StyleSheet.create({
   header: {minHeight: 52, flexDirection: 'row', alignItems: 'center'},
-  // Equal side widths keep the title centred.
-  side: {minWidth: 76, flexDirection: 'row'},
+  side: {flexDirection: 'row'},
   trailingSide: {justifyContent: 'flex-end'},
 });
