@@ -103,6 +103,15 @@ export class AppDriver {
     }
   }
 
+  /** The step list ignores touches until it has measured and positioned its rows. */
+  async waitForDragHandle(stepName: string) {
+    const handle = this.getButton(this.t('steps.reorder', {name: stepName}));
+    await this.page
+      .locator('[style*="position: absolute"]', {has: handle})
+      .waitFor();
+    return handle;
+  }
+
   /** Presses the centre of `locator` and moves the pointer, without releasing it. */
   async startDrag(locator: Locator, offsetX: number, offsetY: number) {
     await locator.hover();

@@ -30,7 +30,7 @@ test('dragging a step reorders a template', async ({app}) => {
   await app.openTab('Templates');
   await app.pressButton('Copy book');
 
-  await app.dragBy(app.getButton('Reorder Plot'), 0, 136);
+  await app.dragBy(await app.waitForDragHandle('Plot'), 0, 136);
   await app.pressButton('Save');
 
   await expect(
@@ -42,7 +42,7 @@ test('dragging a step reorders a work', async ({app}) => {
   await app.openWork('Starlight Post Office');
   await app.pressButton('Edit steps');
 
-  await app.dragBy(app.getButton('Reorder Line art'), 0, -68);
+  await app.dragBy(await app.waitForDragHandle('Line art'), 0, -68);
   await app.pressButton('Save');
   await app.pressButton('Keep dates');
 

@@ -31,7 +31,7 @@ defineTour('templates', async ({app, t, records, captureScreen}) => {
   await app.pressButton(template.name);
   await captureScreen('template-editor');
   await app.startDrag(
-    app.getButton(t('steps.reorder', {name: template.steps[0].name})),
+    await app.waitForDragHandle(template.steps[0].name),
     0,
     85,
   );
