@@ -1,10 +1,17 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {spacing} from './tokens';
+import {MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, spacing} from './tokens';
 
 const MIN_REGULAR_WIDTH = 350;
 
 export const useIsNarrowScreen = (): boolean =>
   useWindowDimensions().width < MIN_REGULAR_WIDTH;
+
+/** Returns the system text size as a factor, up to the size that the app follows. */
+export const useFontScale = (): number =>
+  Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+
+export const useIsLargeText = (): boolean =>
+  useFontScale() > MAX_COMPACT_FONT_SCALE;
 
 /** Arrangements that many components have in common. */
 export const layout = StyleSheet.create({

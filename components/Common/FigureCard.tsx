@@ -1,8 +1,8 @@
 import type {FC} from 'react';
-import {useWindowDimensions, View} from 'react-native';
-import {layout} from '../../styles/layout';
+import {View} from 'react-native';
+import {layout, useIsLargeText} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
-import {MAX_COMPACT_FONT_SCALE, spacing} from '../../styles/tokens';
+import {spacing} from '../../styles/tokens';
 import {joinLabels} from './accessibility';
 import {AppText, Caption} from './AppText';
 import {Card} from './Card';
@@ -20,7 +20,7 @@ interface FigureCardProps {
 /** Figures side by side, or stacked when the text is large. */
 export const FigureCard: FC<FigureCardProps> = ({figures}) => {
   const styles = useStyles();
-  const hasColumns = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
+  const hasColumns = !useIsLargeText();
   return (
     <Card style={hasColumns ? styles.columns : layout.stack}>
       {figures.map(({label, value, caption}, index) => (

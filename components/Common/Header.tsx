@@ -81,13 +81,20 @@ export const FormHeader: FC<FormHeaderProps> = ({
     <Header
       title={title}
       inset={spacing.xl}
-      leading={<TextButton label={t('common.cancel')} onPress={onCancel} />}
+      leading={
+        <TextButton
+          label={t('common.cancel')}
+          onPress={onCancel}
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+        />
+      }
       trailing={
         onSave && (
           <TextButton
             label={t('common.save')}
             onPress={onSave}
             disabled={isSaving}
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
           />
         )
       }

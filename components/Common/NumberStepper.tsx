@@ -1,9 +1,10 @@
 import {useState, type FC} from 'react';
-import {TextInput, useWindowDimensions} from 'react-native';
+import {TextInput} from 'react-native';
 import type {Bounds} from '../../lib/Domain/limits';
 import {clampNumber} from '../../lib/Domain/numbers';
 import {parseTypedNumber} from '../../lib/Domain/text';
 import {validateInteger} from '../../lib/Domain/validation';
+import {useFontScale} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 import {
   fontFamily,
@@ -33,16 +34,13 @@ export const NumberStepper: FC<NumberStepperProps> = ({
   onChange,
 }) => {
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const [typedText, setTypedText] = useState('');
   // The typed text stays on screen for as long as it stands for `value`.
   const text = Object.is(parseTypedNumber(typedText), value)
     ? typedText
     : String(value);
-  const width =
-    String(bounds.max).length *
-    DIGIT_WIDTH *
-    Math.min(fontScale, MAX_FONT_SCALE);
+  const width = String(bounds.max).length * DIGIT_WIDTH * fontScale;
 
   return (
     <Stepper

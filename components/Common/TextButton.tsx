@@ -1,6 +1,10 @@
 import type {FC} from 'react';
 import {layout} from '../../styles/layout';
-import type {ColorName, TextVariant} from '../../styles/tokens';
+import {
+  MAX_FONT_SCALE,
+  type ColorName,
+  type TextVariant,
+} from '../../styles/tokens';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -14,6 +18,7 @@ interface TextButtonProps extends Action {
   color?: ColorName;
   variant?: TextVariant;
   disabled?: boolean;
+  maxFontScale?: number;
 }
 
 export const TextButton: FC<TextButtonProps> = ({
@@ -23,13 +28,17 @@ export const TextButton: FC<TextButtonProps> = ({
   color = 'primary',
   variant = 'bodyBold',
   disabled = false,
+  maxFontScale = MAX_FONT_SCALE,
 }) => (
   <Touchable
     label={accessibilityLabel}
     onPress={onPress}
     disabled={disabled}
     style={[layout.center, layout.shrink]}>
-    <AppText variant={variant} color={disabled ? 'textSecondary' : color}>
+    <AppText
+      variant={variant}
+      maxFontSizeMultiplier={maxFontScale}
+      color={disabled ? 'textSecondary' : color}>
       {label}
     </AppText>
   </Touchable>

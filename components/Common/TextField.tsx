@@ -1,5 +1,6 @@
 import {useState, type FC} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
+import {useFontScale} from '../../styles/layout';
 import {createThemedStyles, useColors} from '../../styles/theme';
 import {
   fontFamily,
@@ -9,6 +10,8 @@ import {
   spacing,
   typography,
 } from '../../styles/tokens';
+
+const MIN_INLINE_WIDTH = 90;
 
 // A controlled `value` and `maxLength` both break Japanese composition, so the
 // field is uncontrolled and validation checks the length.
@@ -21,7 +24,7 @@ interface TextFieldProps extends Omit<
   /** Read once, on mount. */
   initialText: string;
   hasError?: boolean;
-  /** Draws no box, for a field inside a row. */
+  /** Draws no box, and takes the free width of a wrapping row. */
   isInline?: boolean;
 }
 
@@ -35,6 +38,7 @@ export const TextField: FC<TextFieldProps> = ({
 }) => {
   const styles = useStyles();
   const colors = useColors();
+  const fontScale = useFontScale();
   const [defaultValue] = useState(initialText);
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -47,7 +51,9 @@ export const TextField: FC<TextFieldProps> = ({
       placeholderTextColor={colors.textSecondary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        isInline ? styles.inlineField : styles.field,
+        isInline
+          ? [styles.inlineField, {width: MIN_INLINE_WIDTH * fontScale}]
+          : styles.field,
         isFocused && styles.focusedField,
         hasError && styles.invalidField,
         style,
@@ -70,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     color: colors.text,
   },
   inlineField: {
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     borderBottomWidth: 2,

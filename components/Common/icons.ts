@@ -35,7 +35,6 @@ import {faListOl} from '@fortawesome/free-solid-svg-icons/faListOl';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faMugHot} from '@fortawesome/free-solid-svg-icons/faMugHot';
-import {faNoteSticky} from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import {faPalette} from '@fortawesome/free-solid-svg-icons/faPalette';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPenNib} from '@fortawesome/free-solid-svg-icons/faPenNib';
@@ -89,7 +88,6 @@ export const icons = {
   lock: faLock,
   mascot: faFaceSmile,
   menu: faEllipsis,
-  note: faNoteSticky,
   other: faShapes,
   pages: faFile,
   printer: faPrint,

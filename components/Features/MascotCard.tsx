@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import type {MascotTrigger} from '../../lib/Domain/entities';
+import {layout, useIsLargeText} from '../../styles/layout';
 import {createThemedStyles} from '../../styles/theme';
 import {radius, spacing} from '../../styles/tokens';
 import {AppText} from '../Common/AppText';
@@ -14,16 +15,17 @@ interface MascotCardProps {
 
 export const MascotCard: FC<MascotCardProps> = ({trigger, message}) => {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   const isFocused = useIsFocused();
   const {width} = useWindowDimensions();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isStacked && styles.stackedCard]}>
       <Mascot
         trigger={trigger}
         size={Math.min(114, width * 0.29)}
         isPaused={!isFocused}
       />
-      <View style={styles.bubble}>
+      <View style={[styles.bubble, !isStacked && layout.fill]}>
         <AppText variant="bodyBold" testID="mascot-message">
           {message}
         </AppText>
@@ -42,8 +44,12 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.primaryTint,
   },
+  stackedCard: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingLeft: spacing.lg,
+  },
   bubble: {
-    flex: 1,
     marginVertical: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,

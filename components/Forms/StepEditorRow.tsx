@@ -79,7 +79,6 @@ export const StepEditorRow: FC<StepEditorRowProps> = ({
             autoFocus={index > 0 && step.name === ''}
             returnKeyType="done"
             hasError={nameError !== null}
-            style={styles.nameField}
           />
           {planning.planningMode === 'days' && (
             <NumberStepper
@@ -124,5 +123,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   handle: {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE},
-  nameField: {flexGrow: 1, width: 90},
 }));

@@ -58,7 +58,6 @@ export const DeadlineCard: FC<DeadlineCardProps> = ({
               autoFocus={name === ''}
               returnKeyType="done"
               hasError={nameError !== null}
-              style={styles.nameField}
             />
             <Touchable
               role="radio"
@@ -115,5 +114,4 @@ export const DeadlineCard: FC<DeadlineCardProps> = ({
 
 const styles = StyleSheet.create({
   heading: {paddingVertical: spacing.xs, marginRight: -14},
-  nameField: {flexGrow: 1, width: 100},
 });

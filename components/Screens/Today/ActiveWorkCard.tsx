@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {countDaysBetween} from '../../../lib/Domain/dates';
 import type {Work} from '../../../lib/Domain/entities';
 import {calculateWorkProgress} from '../../../lib/Domain/progress';
-import {layout} from '../../../styles/layout';
+import {layout, useFontScale} from '../../../styles/layout';
 import {toneColors} from '../../../styles/theme';
 import {joinLabels} from '../../Common/accessibility';
 import {AppText, Caption} from '../../Common/AppText';
@@ -29,7 +29,7 @@ interface ActiveWorkCardProps {
 export const ActiveWorkCard = memo<ActiveWorkCardProps>(({work}) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const today = useToday();
   const tint = useWorkTint(work);
   const progress = calculateWorkProgress(work);

@@ -2,7 +2,7 @@ import {memo, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Work} from '../../../lib/Domain/entities';
-import {layout} from '../../../styles/layout';
+import {layout, useFontScale} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import {radius, spacing} from '../../../styles/tokens';
 import {joinLabels} from '../../Common/accessibility';
@@ -15,10 +15,12 @@ import {useTodayOverview} from './useTodayOverview';
 
 /** More rows would push the Today list off the screen; the work strip marks the rest. */
 const MAX_ROW_COUNT = 2;
+const MIN_TEXT_WIDTH = 90;
 
 const BehindWorkRow = memo<Pick<Work, 'id' | 'title'>>(({id, title}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const navigation = useAppNavigation();
   const reason = useShortfallLabel(id) ?? t('today.behind');
   return (
@@ -28,7 +30,7 @@ const BehindWorkRow = memo<Pick<Work, 'id' | 'title'>>(({id, title}) => {
       style={[layout.row, styles.row]}>
       <Icon name="warning" color="warning" />
       <View style={[layout.spreadRow, layout.fill]}>
-        <View style={styles.text}>
+        <View style={[styles.text, {width: MIN_TEXT_WIDTH * fontScale}]}>
           <AppText variant="captionBold" color="warning">
             {reason}
           </AppText>
@@ -63,5 +65,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.warningTint,
   },
-  text: {flexGrow: 1, width: 90},
+  text: {flexGrow: 1},
 }));

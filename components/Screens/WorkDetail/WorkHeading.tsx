@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Work} from '../../../lib/Domain/entities';
 import {calculateWorkProgress} from '../../../lib/Domain/progress';
 import {getWorkHealth} from '../../../lib/Domain/workHealth';
 import {canReschedule} from '../../../lib/Domain/workSchedule';
-import {layout} from '../../../styles/layout';
+import {layout, useFontScale} from '../../../styles/layout';
 import {spacing} from '../../../styles/tokens';
 import {AppText, Caption} from '../../Common/AppText';
 import {Badge} from '../../Common/Badge';
@@ -26,7 +26,7 @@ interface WorkHeadingProps {
 
 export const WorkHeading: FC<WorkHeadingProps> = ({work, shortfallMinutes}) => {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const health = getWorkHealth(work, shortfallMinutes, useToday());
   const tint = useWorkTint(work);
   const category = t(`categories.${work.category}`);

@@ -1,10 +1,13 @@
 import type {FC, ReactNode} from 'react';
-import {View} from 'react-native';
 // React Native's Pressable would still fire at the end of a swipe.
 import {Pressable} from 'react-native-gesture-handler';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import {layout} from '../../../styles/layout';
 import {createThemedStyles} from '../../../styles/theme';
 import {PRESSED_OPACITY, spacing} from '../../../styles/tokens';
@@ -12,24 +15,24 @@ import {AppText} from '../../Common/AppText';
 import {Icon} from '../../Common/Icon';
 import type {MenuAction} from '../../Modals/ActionSheet';
 
-interface SwipeRowProps {
-  label: string;
-  /** Revealed by a swipe, and offered to screen readers as accessibility actions. */
+interface SwipeActionsProps {
   actions: MenuAction[];
-  onPress: () => void;
-  children: ReactNode;
+  progress: SharedValue<number>;
+  swipeable: SwipeableMethods;
 }
 
-export const SwipeRow: FC<SwipeRowProps> = ({
-  label,
+const SwipeActions: FC<SwipeActionsProps> = ({
   actions,
-  onPress,
-  children,
+  progress,
+  swipeable,
 }) => {
   const styles = useStyles();
-
-  const renderActions = (swipeable: SwipeableMethods): ReactNode => (
-    <View aria-hidden style={styles.actions}>
+  // Behind a closed row, the actions would tint its rounded corners.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: progress.get() > 0 ? 1 : 0,
+  }));
+  return (
+    <Animated.View aria-hidden style={[styles.actions, visibilityStyle]}>
       {actions.map(action => (
         <Pressable
           key={action.icon}
@@ -49,17 +52,37 @@ export const SwipeRow: FC<SwipeRowProps> = ({
           </AppText>
         </Pressable>
       ))}
-    </View>
+    </Animated.View>
   );
+};
+
+interface SwipeRowProps {
+  label: string;
+  /** Revealed by a swipe, and offered to screen readers as accessibility actions. */
+  actions: MenuAction[];
+  onPress: () => void;
+  children: ReactNode;
+}
+
+export const SwipeRow: FC<SwipeRowProps> = ({
+  label,
+  actions,
+  onPress,
+  children,
+}) => {
+  const styles = useStyles();
 
   return (
     <Swipeable
       overshootRight={false}
-      renderRightActions={(_progress, _translation, swipeable) =>
-        renderActions(swipeable)
-      }>
+      renderRightActions={(progress, _translation, swipeable) => (
+        <SwipeActions
+          actions={actions}
+          progress={progress}
+          swipeable={swipeable}
+        />
+      )}>
       <Pressable
-        role="button"
         accessibilityRole="button"
         accessibilityLabel={label}
         accessibilityActions={actions.map(action => ({
