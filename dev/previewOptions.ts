@@ -14,5 +14,13 @@ const optionsSchema = z.object({
 
 export type PreviewOptions = z.infer<typeof optionsSchema>;
 
-export const readPreviewOptions = (): PreviewOptions =>
-  optionsSchema.parse(Object.fromEntries(new URLSearchParams(location.search)));
+export const readPreviewOptions = (): PreviewOptions => {
+  const result = optionsSchema.safeParse(
+    Object.fromEntries(new URLSearchParams(location.search)),
+  );
+  if (!result.success) {
+    document.body.innerText = z.prettifyError(result.error);
+    throw result.error;
+  }
+  return result.data;
+};

@@ -104,7 +104,7 @@ const createStepArbitrary = (pageCount: number) =>
     );
 
 /** An active work that has started, is not past its deadline and has no progress dated `TODAY`. */
-export const createWorkArbitrary = (planningMode: PlanningMode) =>
+const createWorkArbitrary = (planningMode: PlanningMode) =>
   fc.integer({min: 1, max: 40}).chain(pageCount =>
     fc
       .record({

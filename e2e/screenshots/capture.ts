@@ -2,7 +2,7 @@ import type {AppDriver} from '../appDriver';
 import {test} from '../fixtures';
 import {createScenario} from '../../dev/sampleData/scenarios';
 
-export const TODAY = '2025-05-22';
+const TODAY = '2025-05-22';
 const ANIMATION_MILLISECONDS = 700;
 const PHONE = {width: 390, height: 844};
 const SMALL_PHONE = {width: 320, height: 568};

@@ -10,8 +10,6 @@ import {runInDisposalScope} from './disposalScope';
 import {drawCard} from './drawCard';
 import {requireResult} from './skiaApi';
 
-export type {CardResources};
-
 const renderImage = (
   resources: CardResources,
   content: CardContent,
