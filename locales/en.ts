@@ -34,6 +34,8 @@ export const en = {
   datePatterns: {
     short: 'MMM d',
     shortWithYear: 'MMM d, y',
+    column: 'MMM d',
+    columnWithYear: 'MMM d\ny',
     weekday: 'EEE, MMM d',
     weekdayWithYear: 'EEE, MMM d, y',
     long: 'EEEE, MMMM d',
@@ -222,6 +224,7 @@ export const en = {
     dayUnit_other: ' days',
     toSubmit: 'to submit',
     behind: 'Behind schedule',
+    startEarlier: 'Needs an earlier start',
     hours_one: 'About {{planned}} of your {{count}} hour',
     hours_other: 'About {{planned}} of your {{count}} hours',
     hoursOver: 'About {{planned}} h; you have {{count}} h',

@@ -22,7 +22,10 @@ type DatePattern = keyof typeof en.datePatterns;
 export interface Formatters {
   formatPattern(date: CalendarDate, pattern: DatePattern): string;
   /** Adds the year when it is not the current one. */
-  formatDate(date: CalendarDate, style?: 'short' | 'weekday' | 'long'): string;
+  formatDate(
+    date: CalendarDate,
+    style?: 'short' | 'column' | 'weekday' | 'long',
+  ): string;
   formatRange(range: DateRange): string;
   /** `weekday` 0 is Sunday. */
   formatWeekday(

@@ -2,7 +2,11 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sumRemainingMinutes} from '../../lib/Domain/effort';
 import type {Work} from '../../lib/Domain/entities';
-import {createHourPlan, listCompetingWorks} from '../../lib/Domain/hourPlans';
+import {
+  createHourPlan,
+  getLatestStartDate,
+  listCompetingWorks,
+} from '../../lib/Domain/hourPlans';
 import {isWorkActive} from '../../lib/Domain/progress';
 import {Caption} from '../Common/AppText';
 import {Notice} from '../Common/Notice';
@@ -73,11 +77,9 @@ interface HourSummaryProps {
 export const HourSummary: FC<HourSummaryProps> = ({work, shortfallActions}) => {
   const {t} = useTranslation();
   const {formatDate, formatEffort} = useFormatters();
-  const {minutesByDate, shortfallMinutes} = createHourPlan(
-    work,
-    usePlanningContext(),
-  );
-  const firstDate = [...minutesByDate.keys()].at(-1);
+  const plan = createHourPlan(work, usePlanningContext());
+  const {shortfallMinutes} = plan;
+  const firstDate = getLatestStartDate(plan);
   return (
     <>
       {shortfallMinutes > 0 && (

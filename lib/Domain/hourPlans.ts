@@ -114,6 +114,19 @@ export const forecastFinishDate = (
   return null;
 };
 
+/** Returns the first day that the remaining effort needs. */
+export const getLatestStartDate = (plan: HourPlan): CalendarDate | undefined =>
+  [...plan.minutesByDate.keys()].at(-1);
+
+/** True when waiting for the first open step's start date would cause a shortfall. */
+export const needsEarlierStart = (plan: HourPlan): boolean => {
+  const latestStartDate = getLatestStartDate(plan);
+  return (
+    latestStartDate !== undefined &&
+    listOpenSteps(plan.work).every(step => step.startDate > latestStartDate)
+  );
+};
+
 /** True when the stored dates hold fewer free minutes than the open steps need. */
 export const hasUnworkableDates = (
   {work, getFreeMinutes}: HourPlan,

@@ -1,6 +1,6 @@
 import type {CalendarDate} from './dates';
 import type {PlanningContext, Work} from './entities';
-import {createHourPlans} from './hourPlans';
+import {createHourPlans, type HourPlan} from './hourPlans';
 import {
   areAllStepsDone,
   calculateProgressLag,
@@ -34,9 +34,12 @@ const isBehind = (
   work.steps.some(step => getStepState(step, today) === 'overdue') ||
   calculateProgressLag(work, today) > MAX_PROGRESS_LAG + LAG_TOLERANCE;
 
-export const listBehindWorks = (context: PlanningContext): BehindWork[] => {
+export const listBehindWorks = (
+  context: PlanningContext,
+  hourPlans: HourPlan[] = createHourPlans(context),
+): BehindWork[] => {
   const shortfalls = new Map(
-    createHourPlans(context).map(plan => [plan.work, plan.shortfallMinutes]),
+    hourPlans.map(plan => [plan.work, plan.shortfallMinutes]),
   );
   return context.works
     .filter(isWorkActive)

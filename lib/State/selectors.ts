@@ -6,7 +6,11 @@ import type {
   Work,
   WorkStep,
 } from '../Domain/entities';
-import {usesWorkingHours} from '../Domain/hourPlans';
+import {
+  createHourPlans,
+  needsEarlierStart,
+  usesWorkingHours,
+} from '../Domain/hourPlans';
 import {getMascotTrigger} from '../Domain/mascot';
 import {sumNumbers} from '../Domain/numbers';
 import {areAllStepsDone, isWorkActive} from '../Domain/progress';
@@ -23,6 +27,8 @@ export interface TodayOverview {
   activeWorks: Work[];
   /** By submission date. */
   behindWorks: BehindWork[];
+  /** The works that are behind, then those that need an earlier start. */
+  worksToReschedule: Work[];
   /** Active works whose steps are all done. */
   finishedWorks: Work[];
   todaySteps: WorkStep[];
@@ -48,14 +54,23 @@ export const selectTodayOverview = ({
 }: PlanningContext): TodayOverview => {
   const activeWorks = works.filter(isWorkActive);
   const context = {works: activeWorks, workingHours, today};
-  const behindWorks = listBehindWorks(context).sort((first, second) =>
-    compareDates(first.work.submissionDate, second.work.submissionDate),
+  const hourPlans = createHourPlans(context);
+  const behindWorks = listBehindWorks(context, hourPlans).sort(
+    (first, second) =>
+      compareDates(first.work.submissionDate, second.work.submissionDate),
   );
   const todaySteps = listTodaySteps(activeWorks, today);
   const targetsByStepId = calculateDailyTargets(context);
   return {
     activeWorks: sortBySubmissionDate(activeWorks),
     behindWorks,
+    worksToReschedule: [
+      ...new Set(
+        [...behindWorks, ...hourPlans.filter(needsEarlierStart)].map(
+          ({work}) => work,
+        ),
+      ),
+    ],
     finishedWorks: activeWorks.filter(areAllStepsDone),
     todaySteps,
     nextStep:

@@ -16,8 +16,7 @@ import {useAppNavigation} from '../../Hooks/useAppNavigation';
 import {useToday} from '../../Hooks/useStoreState';
 import {getWorkBadge} from '../../Features/badges';
 import {useWorkTint} from '../../Features/useWorkTint';
-import {useShortfallLabel} from './useShortfallLabel';
-import {useTodayOverview} from './useTodayOverview';
+import {useBehindLabel} from './useBehindLabel';
 
 const CARD_WIDTH = 166;
 const MAX_WIDTH_SCALE = 1.6;
@@ -35,10 +34,7 @@ export const ActiveWorkCard = memo<ActiveWorkCardProps>(({work}) => {
   const progress = calculateWorkProgress(work);
   const daysLeft = countDaysBetween(today, work.submissionDate);
   const badge = getWorkBadge(work, today, t);
-  const isBehind = useTodayOverview(({behindWorks}) =>
-    behindWorks.some(behindWork => behindWork.work.id === work.id),
-  );
-  const behindLabel = useShortfallLabel(work.id) ?? t('badges.behind');
+  const behindLabel = useBehindLabel(work.id, t('badges.behind'));
   const width = CARD_WIDTH * Math.min(Math.max(1, fontScale), MAX_WIDTH_SCALE);
 
   return (
@@ -47,7 +43,7 @@ export const ActiveWorkCard = memo<ActiveWorkCardProps>(({work}) => {
         work.title,
         `${progress}%`,
         badge.label,
-        isBehind ? behindLabel : undefined,
+        behindLabel ?? undefined,
       )}
       onPress={() => navigation.navigate('WorkDetail', {workId: work.id})}>
       <Card style={[layout.tightStack, styles.card, {width}]}>
@@ -79,7 +75,7 @@ export const ActiveWorkCard = memo<ActiveWorkCardProps>(({work}) => {
         <AppText variant="bodyBold" numberOfLines={2}>
           {work.title}
         </AppText>
-        {isBehind && (
+        {behindLabel !== null && (
           <View style={layout.wrappingRow}>
             <Badge label={behindLabel} tone="danger" />
           </View>

@@ -114,3 +114,27 @@ test('says that day-mode works are not in the hour total', async () => {
     screen.getByText('Works planned by days aren’t counted in these hours.'),
   ).toBeOnTheScreen();
 });
+
+describe('a work that is planned for Sunday 06-08', () => {
+  const works = [buildComic({startDate: '2025-06-08', endDate: '2025-06-08'})];
+
+  test('needs no Reschedule while that day has hours', async () => {
+    await renderApp({works});
+
+    expect(screen.queryByText('Reschedule')).not.toBeOnTheScreen();
+  });
+
+  test('needs an earlier start once that day is a day off', async () => {
+    await renderApp({
+      works,
+      workingHours: {
+        ...DEFAULT_WORKING_HOURS,
+        specialDayMinutes: {'2025-06-08': 0},
+      },
+    });
+
+    expect(
+      getButton('Reschedule, Comic, Needs an earlier start'),
+    ).toBeOnTheScreen();
+  });
+});

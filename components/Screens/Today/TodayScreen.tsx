@@ -8,7 +8,7 @@ import {useSettings, useStoreState, useToday} from '../../Hooks/useStoreState';
 import {CompletionNotice} from '../../Features/CompletionNotice';
 import {MascotCard} from '../../Features/MascotCard';
 import {ActiveWorkStrip} from './ActiveWorkStrip';
-import {BehindWorkList} from './BehindWorkList';
+import {ReschedulePrompts} from './ReschedulePrompts';
 import {NoWorkState} from './NoWorkState';
 import {TodayList} from './TodayList';
 import {useTodayOverview} from './useTodayOverview';
@@ -42,7 +42,7 @@ export const TodayScreen: FC = () => {
           {mascotEnabled && (
             <MascotCard trigger={mascotTrigger} message={mascotMessage} />
           )}
-          <BehindWorkList />
+          <ReschedulePrompts />
           {finishedWorks.map(work => (
             <CompletionNotice key={work.id} work={work} />
           ))}

@@ -10,19 +10,20 @@ import {AppText, Caption} from '../../Common/AppText';
 import {Icon} from '../../Common/Icon';
 import {Touchable} from '../../Common/Touchable';
 import {useAppNavigation} from '../../Hooks/useAppNavigation';
-import {useShortfallLabel} from './useShortfallLabel';
+import {useBehindLabel} from './useBehindLabel';
 import {useTodayOverview} from './useTodayOverview';
 
 /** More rows would push the Today list off the screen; the work strip marks the rest. */
 const MAX_ROW_COUNT = 2;
 const MIN_TEXT_WIDTH = 90;
 
-const BehindWorkRow = memo<Pick<Work, 'id' | 'title'>>(({id, title}) => {
+const ReschedulePrompt = memo<Pick<Work, 'id' | 'title'>>(({id, title}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const fontScale = useFontScale();
   const navigation = useAppNavigation();
-  const reason = useShortfallLabel(id) ?? t('today.behind');
+  const reason =
+    useBehindLabel(id, t('today.behind')) ?? t('today.startEarlier');
   return (
     <Touchable
       label={joinLabels(t('reschedule.action'), title, reason)}
@@ -49,12 +50,12 @@ const BehindWorkRow = memo<Pick<Work, 'id' | 'title'>>(({id, title}) => {
   );
 });
 
-export const BehindWorkList: FC = () => {
+export const ReschedulePrompts: FC = () => {
   const works = useTodayOverview(overview =>
-    overview.behindWorks.slice(0, MAX_ROW_COUNT).map(({work}) => work),
+    overview.worksToReschedule.slice(0, MAX_ROW_COUNT),
   );
   return works.map(({id, title}) => (
-    <BehindWorkRow key={id} id={id} title={title} />
+    <ReschedulePrompt key={id} id={id} title={title} />
   ));
 };
 
