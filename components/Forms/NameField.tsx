@@ -34,6 +34,7 @@ export const NameField: FC<NameFieldProps> = ({
       placeholder={placeholder}
       initialText={text}
       onChangeText={onChange}
+      autoFocus={text === ''}
       returnKeyType="done"
       hasError={error !== null}
     />

@@ -29,7 +29,7 @@ export const TemplateCard: FC<TemplateCardProps> = ({template, accessory}) => {
         </View>
         {accessory}
       </View>
-      <Caption style={styles.stepNames}>
+      <Caption numberOfLines={3} style={styles.stepNames}>
         {template.steps.map(step => step.name).join(' · ')}
       </Caption>
       <TemplateBar template={template} />

@@ -27,7 +27,11 @@ export const WorkFigures: FC<WorkFiguresProps> = ({work, hourPlan}) => {
   const describeDate = (label: string, date: CalendarDate | null): Figure =>
     date === null
       ? {label, value: t('common.notSet')}
-      : {label, value: formatDate(date), caption: formatRelativeDate(date)};
+      : {
+          label,
+          value: formatDate(date, 'column'),
+          caption: formatRelativeDate(date),
+        };
 
   const describeForecast = (finishDate: CalendarDate | null): Figure => {
     const label = t('workDetail.forecast');
@@ -42,7 +46,7 @@ export const WorkFigures: FC<WorkFiguresProps> = ({work, hourPlan}) => {
       count >= 0
         ? t('workDetail.daysToSpare', {count})
         : t('workDetail.daysLate', {count: -count});
-    return {label, value: formatDate(finishDate), caption};
+    return {label, value: formatDate(finishDate, 'column'), caption};
   };
 
   const totalMinutes = sumNumbers(
