@@ -1,3 +1,4 @@
+// @ts-check
 // uuid needs crypto.getRandomValues, which Hermes lacks.
 import 'react-native-get-random-values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
