@@ -35,7 +35,7 @@ export const en = {
     short: 'MMM d',
     shortWithYear: 'MMM d, y',
     column: 'MMM d',
-    columnWithYear: 'MMM d\ny',
+    columnWithYear: "MMM d'\n'y",
     weekday: 'EEE, MMM d',
     weekdayWithYear: 'EEE, MMM d, y',
     long: 'EEEE, MMMM d',

@@ -11,6 +11,7 @@ test.each([
   ['2025-06-10', 'weekday', 'Tue, Jun 10', '6月10日（火）'],
   ['2025-06-10', 'long', 'Tuesday, June 10', '6月10日（火）'],
   ['2026-01-05', 'short', 'Jan 5, 2026', '2026/1/5'],
+  ['2026-01-05', 'column', 'Jan 5\n2026', '2026年\n1月5日'],
   ['2024-12-30', 'weekday', 'Mon, Dec 30, 2024', '2024/12/30（月）'],
 ])(
   'formatDate writes %s in the %s style as "%s"',

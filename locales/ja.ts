@@ -38,7 +38,7 @@ export const ja: typeof en = {
     short: 'M月d日',
     shortWithYear: 'y/M/d',
     column: 'M月d日',
-    columnWithYear: 'y年\nM月d日',
+    columnWithYear: "y年'\n'M月d日",
     weekday: 'M月d日（E）',
     weekdayWithYear: 'y/M/d（E）',
     long: 'M月d日（E）',
