@@ -13,7 +13,7 @@ import {useAppNavigation} from '../../Hooks/useAppNavigation';
 import {useBehindLabel} from './useBehindLabel';
 import {useTodayOverview} from './useTodayOverview';
 
-/** More rows would push the Today list off the screen; the work strip marks the rest. */
+/** More rows would push the Today list off the screen. */
 const MAX_ROW_COUNT = 2;
 const MIN_TEXT_WIDTH = 90;
 
