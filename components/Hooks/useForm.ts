@@ -20,6 +20,8 @@ interface FormOptions<Values> {
 
 interface Submission<Result> {
   isValid?: boolean;
+  /** Runs first; a result of false cancels the submission. */
+  confirmSave?: () => Promise<boolean>;
   save: () => Promise<Result>;
   /** Leaves the screen; the default goes back. */
   onSaved?: (result: Result) => void;
@@ -95,12 +97,16 @@ export const useForm = <Values extends object>(
       error?.code === 'required' && !isSubmitted ? null : error,
     // `pop` tells Cancel apart from Android's Back button, which sends GO_BACK.
     cancel: () => navigation.pop(),
-    submit({
+    async submit({
       isValid = true,
+      confirmSave,
       save,
       onSaved = () => navigation.pop(),
       errorMessage = t('errors.saveForm'),
     }) {
+      if (isSaving || (confirmSave && !(await confirmSave()))) {
+        return;
+      }
       // The keyboard would cover the error toast.
       Keyboard.dismiss();
       setIsSubmitted(true);

@@ -61,18 +61,17 @@ const EditWork: FC<{work: Work}> = ({work}) => {
       isDestructive: true,
     });
 
-  const saveWork = async (): Promise<void> => {
+  const saveWork = (): void => {
     const removesFinishedPages =
       isValid &&
       needsPageCount(values) &&
       values.pageCount < getHighestFinishedPage(work);
-    if (!removesFinishedPages || (await confirmPageRemoval())) {
-      form.submit({
-        isValid,
-        save: () => editWork(work.id, values),
-        onSaved: offerReschedule,
-      });
-    }
+    form.submit({
+      isValid,
+      confirmSave: removesFinishedPages ? confirmPageRemoval : undefined,
+      save: () => editWork(work.id, values),
+      onSaved: offerReschedule,
+    });
   };
 
   const sectionProps = {values, errors, onChange: changeValues};

@@ -66,21 +66,13 @@ const NoteEditor: FC<NoteEditorProps> = ({
       errorMessage: t('errors.saveNote'),
     });
 
-  const deleteNote = async (): Promise<void> => {
-    if (form.isSaving) {
-      return;
-    }
-    const isConfirmed = await confirmDelete(
-      t('notes.deleteTitle'),
-      t('notes.deleteMessage'),
-    );
-    if (isConfirmed) {
-      form.submit({
-        save: () => services.deleteNote(draft.id),
-        errorMessage: t('errors.delete'),
-      });
-    }
-  };
+  const deleteNote = (): void =>
+    form.submit({
+      confirmSave: () =>
+        confirmDelete(t('notes.deleteTitle'), t('notes.deleteMessage')),
+      save: () => services.deleteNote(draft.id),
+      errorMessage: t('errors.delete'),
+    });
 
   return (
     <FormScreen title={t('notes.editorTitle')} form={form} onSave={saveNote}>

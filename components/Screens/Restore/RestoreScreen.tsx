@@ -59,25 +59,22 @@ export const RestoreScreen: FC<ScreenProps<'Restore'>> = ({navigation}) => {
     showToast({message: i18n.t('toasts.restored')});
   };
 
-  const confirmRestore = async (backup: Backup): Promise<void> => {
-    if (form.isSaving) {
-      return;
-    }
-    const isConfirmed = await requestConfirmation({
+  const confirmRestore = (): Promise<boolean> =>
+    requestConfirmation({
       icon: 'importFile',
       title: t('restore.confirmTitle'),
       message: t('restore.confirmMessage'),
       confirmLabel: t('restore.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      form.submit({
-        save: () => restoreBackup(backup),
-        onSaved: showRestoredData,
-        errorMessage: t('errors.restore'),
-      });
-    }
-  };
+
+  const submitBackup = (backup: Backup): void =>
+    form.submit({
+      confirmSave: confirmRestore,
+      save: () => restoreBackup(backup),
+      onSaved: showRestoredData,
+      errorMessage: t('errors.restore'),
+    });
 
   return (
     <Screen
@@ -87,7 +84,7 @@ export const RestoreScreen: FC<ScreenProps<'Restore'>> = ({navigation}) => {
           <Button
             label={t('restore.action')}
             isBusy={form.isSaving}
-            onPress={() => confirmRestore(result.value)}
+            onPress={() => submitBackup(result.value)}
           />
         )
       }>

@@ -51,21 +51,13 @@ export const TemplateEditorScreen: FC<ScreenProps<'TemplateEditor'>> = ({
       },
     });
 
-  const deleteTemplate = async (): Promise<void> => {
-    if (form.isSaving) {
-      return;
-    }
-    const isConfirmed = await confirmDelete(
-      t('templates.deleteTitle'),
-      t('templates.deleteMessage'),
-    );
-    if (isConfirmed) {
-      form.submit({
-        save: () => services.deleteTemplate(values.id),
-        errorMessage: t('errors.delete'),
-      });
-    }
-  };
+  const deleteTemplate = (): void =>
+    form.submit({
+      confirmSave: () =>
+        confirmDelete(t('templates.deleteTitle'), t('templates.deleteMessage')),
+      save: () => services.deleteTemplate(values.id),
+      errorMessage: t('errors.delete'),
+    });
 
   const title = t(
     source.type === 'edit' ? 'templates.editTitle' : 'templates.newTitle',
