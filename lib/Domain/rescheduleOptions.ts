@@ -56,21 +56,27 @@ const applyOptionDates = (work: Work, option: RescheduleOption): Work => {
   }
 };
 
+const applyOptionHours = (
+  {works, workingHours, today}: PlanningContext,
+  option: RescheduleOption,
+  extraTimeId: string = 'preview',
+): PlanningContext => ({
+  works,
+  today,
+  workingHours:
+    option.type === 'addTime'
+      ? addExtraTime(workingHours, {...option.extraTime, id: extraTimeId})
+      : workingHours,
+});
+
 /** `extraTimeId` identifies the extra time that an `addTime` option creates. */
 export const applyRescheduleOption = (
   work: Work,
   option: RescheduleOption,
-  {works, workingHours, today}: PlanningContext,
-  extraTimeId: string = 'preview',
+  currentContext: PlanningContext,
+  extraTimeId?: string,
 ): RescheduleResult => {
-  const context = {
-    works,
-    today,
-    workingHours:
-      option.type === 'addTime'
-        ? addExtraTime(workingHours, {...option.extraTime, id: extraTimeId})
-        : workingHours,
-  };
+  const context = applyOptionHours(currentContext, option, extraTimeId);
   const rescheduledWork = rescheduleWork(
     applyOptionDates(work, option),
     context,
@@ -78,7 +84,7 @@ export const applyRescheduleOption = (
   return {
     work: rescheduledWork,
     shortfall: calculateShortfall(rescheduledWork, context),
-    context: {...context, works: upsertById(works, rescheduledWork)},
+    context: {...context, works: upsertById(context.works, rescheduledWork)},
   };
 };
 
@@ -100,7 +106,11 @@ const findAddTimeOption = (
   while (lowCount <= highCount) {
     const middleCount = Math.floor((lowCount + highCount) / 2);
     const option = createOption(middleCount);
-    if (applyRescheduleOption(work, option, context).shortfall.amount === 0) {
+    const shortfall = calculateShortfall(
+      work,
+      applyOptionHours(context, option),
+    );
+    if (shortfall.amount === 0) {
       smallestOption = option;
       highCount = middleCount - 1;
     } else {
