@@ -1,4 +1,5 @@
 import type {SkPoint} from '@shopify/react-native-skia';
+import {sumNumbers} from '../Domain/numbers';
 
 export type Alignment = 'left' | 'center';
 
@@ -27,8 +28,7 @@ export const stackBlocks = (
 ): Block => ({
   width,
   height:
-    blocks.reduce((sum, block) => sum + block.height, 0) +
-    gap * (blocks.length - 1),
+    sumNumbers(blocks.map(block => block.height)) + gap * (blocks.length - 1),
   draw(topLeft) {
     let y = topLeft.y;
     for (const block of blocks) {

@@ -1,4 +1,5 @@
 import type {SkRect, SkSize} from '@shopify/react-native-skia';
+import {sumNumbers} from '../Domain/numbers';
 
 const CARD_WIDTH = 1080;
 const MARGIN = 56;
@@ -57,7 +58,7 @@ export const calculateStepCellWidth = (stepCount: number): number =>
 const calculateStepCells = (panel: SkRect, stepHeights: number[]): SkRect[] => {
   const width = calculateStepCellWidth(stepHeights.length);
   const rows = splitIntoRows(stepHeights);
-  const rowsHeight = rows.reduce((sum, row) => sum + Math.max(...row), 0);
+  const rowsHeight = sumNumbers(rows.map(row => Math.max(...row)));
   const gap = (panel.height - rowsHeight) / (rows.length + 1);
 
   const cells: SkRect[] = [];

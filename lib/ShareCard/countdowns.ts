@@ -18,30 +18,24 @@ export const createCountdowns = (
   countdowns: CardCountdown[],
   {maxWidth, labelFontSize, valueFontSize}: CountdownStyle,
 ): Block => {
-  const labels = fitTexts(
-    context,
-    countdowns.map(countdown => countdown.label),
-    {
-      weight: 'bold',
-      color: context.theme.textSecondary,
-      maxWidth,
-      rules: [
-        {maxLines: 1, maxFontSize: labelFontSize, minFontSize: MIN_FONT_SIZE},
-      ],
-    },
-  );
-  const values = fitTexts(
-    context,
-    countdowns.map(countdown => countdown.value),
-    {
-      weight: 'bold',
-      color: context.theme.text,
-      maxWidth,
-      rules: [
-        {maxLines: 1, maxFontSize: valueFontSize, minFontSize: MIN_FONT_SIZE},
-      ],
-    },
-  );
+  const {theme} = context;
+  const fitField = (
+    field: keyof CardCountdown,
+    color: string,
+    maxFontSize: number,
+  ): Block[] =>
+    fitTexts(
+      context,
+      countdowns.map(countdown => countdown[field]),
+      {
+        weight: 'bold',
+        color,
+        maxWidth,
+        rules: [{maxLines: 1, maxFontSize, minFontSize: MIN_FONT_SIZE}],
+      },
+    );
+  const labels = fitField('label', theme.textSecondary, labelFontSize);
+  const values = fitField('value', theme.text, valueFontSize);
   const entries = labels.map((label, index) =>
     stackBlocks([label, values[index]], {gap: LABEL_GAP}),
   );
